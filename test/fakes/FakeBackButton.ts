@@ -1,0 +1,16 @@
+import type { BackButton } from '../../src/services/BackButton';
+
+export class FakeBackButton implements BackButton {
+  private readonly handlers = new Set<() => void>();
+
+  interceptPress(handler: () => void) {
+    this.handlers.add(handler);
+    return () => {
+      this.handlers.delete(handler);
+    };
+  }
+
+  pressBack() {
+    [...this.handlers].at(-1)?.();
+  }
+}

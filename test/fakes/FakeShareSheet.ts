@@ -1,0 +1,11 @@
+import type { SharedFile, ShareSheet } from '../../src/services/ShareSheet';
+
+export class FakeShareSheet implements ShareSheet {
+  readonly sharedFiles: SharedFile[] = [];
+  result: 'shared' | 'cancelled' = 'shared';
+
+  shareFile(file: SharedFile) {
+    this.sharedFiles.push(file);
+    return Promise.resolve(this.result);
+  }
+}
