@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, radii } from '../../styles/metrics';
+import { getCardSurface, getFloatingSurface } from '../../styles/surfaces';
+import type { Theme } from '../../styles/theme';
+import { useThemedStyles } from '../../styles/useThemedStyles';
+import { Icon } from './Icon';
+import { PressableSurface } from './PressableSurface';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** The accessible name. */
+  label: string;
+  onPress: () => void;
+  /** For a button above a map. */
+  isFloating?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isFloating = false,
+  isDisabled = false,
+}: IconButtonProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <PressableSurface
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        isFloating && styles.floating,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Icon icon={icon} color={isDisabled ? 'plannedLine' : 'text'} />
+    </PressableSurface>
+  );
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    button: {
+      ...getCardSurface(theme),
+      alignItems: 'center',
+      borderRadius: radii.pill,
+      height: MIN_TOUCH_SIZE,
+      justifyContent: 'center',
+      width: MIN_TOUCH_SIZE,
+    },
+    floating: getFloatingSurface(theme),
+    // Only the icon fades, so that a map does not show through the button.
+    disabled: { opacity: 1 },
+  });

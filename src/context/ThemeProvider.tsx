@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import type { ThemePreference } from '../domain/settings/types';
+import { darkTheme, lightTheme, ThemeContext } from '../styles/theme';
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: ReactNode;
+}
+
+export function ThemeProvider({
+  preference,
+  children,
+}: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme();
+  const isDark =
+    (preference === 'system' ? systemScheme : preference) === 'dark';
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}

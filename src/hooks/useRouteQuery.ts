@@ -1,0 +1,13 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../context/RuntimeContext';
+import { findRoute } from '../database/phone/routeRepository';
+import type { Route } from '../domain/routes/types';
+
+/** The data is null when the route does not exist. */
+export function useRouteQuery(routeId: string): UseQueryResult<Route | null> {
+  const { database } = useRuntime();
+  return useQuery({
+    queryKey: ['route', routeId],
+    queryFn: () => findRoute(database, routeId),
+  });
+}

@@ -1,0 +1,131 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Settings from 'lucide-react-native/icons/settings';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../components/common/Button';
+import { IconButton } from '../components/common/IconButton';
+import { LoadFailedState } from '../components/common/LoadFailedState';
+import { LoadingState } from '../components/common/LoadingState';
+import { MessageState } from '../components/common/MessageState';
+import { Screen } from '../components/common/Screen';
+import { RouteFilterBar } from '../components/routes/RouteFilterBar';
+import { RouteIllustration } from '../components/routes/RouteIllustration';
+import { RouteSummaryList } from '../components/routes/RouteSummaryList';
+import { useRouteList } from '../hooks/useRouteList';
+import type { PhoneScreenProps } from '../navigation/types';
+import { SCREEN_MARGIN } from '../styles/metrics';
+import { getShadow } from '../styles/surfaces';
+import type { Theme } from '../styles/theme';
+import { useThemedStyles } from '../styles/useThemedStyles';
+
+export function RouteListScreen({
+  navigation,
+}: PhoneScreenProps<'RouteList'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const {
+    status,
+    summaries,
+    tags,
+    filter,
+    updateFilter,
+    loadNextPage,
+    reloadList,
+  } = useRouteList();
+
+  const handleOpen = useCallback(
+    (routeId: string) => navigation.navigate('RouteDetail', { routeId }),
+    [navigation],
+  );
+  const handleCreate = () => navigation.navigate('RouteEditor', {});
+  const handleImport = () => navigation.navigate('RouteImport', {});
+
+  return (
+    <Screen
+      title={t('routes.list.title')}
+      actions={
+        <>
+          <IconButton
+            icon={FileDown}
+            label={t('routes.list.importFile')}
+            onPress={handleImport}
+          />
+          <IconButton
+            icon={Settings}
+            label={t('routes.list.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      {status === 'loading' && <LoadingState />}
+      {status === 'failed' && <LoadFailedState onRetry={reloadList} />}
+      {status === 'empty' && (
+        <MessageState
+          illustration={<RouteIllustration />}
+          title={t('routes.list.empty.title')}
+          message={t('routes.list.empty.message')}
+        >
+          <Button
+            icon={Plus}
+            label={t('routes.list.newRoute')}
+            onPress={handleCreate}
+          />
+          <Button
+            variant="secondary"
+            label={t('routes.list.importGpx')}
+            onPress={handleImport}
+          />
+        </MessageState>
+      )}
+      {(status === 'ready' || status === 'noMatch') && (
+        <RouteFilterBar filter={filter} tags={tags} onChange={updateFilter} />
+      )}
+      {status === 'noMatch' && (
+        <MessageState
+          icon={SearchX}
+          title={t('routes.list.noMatch.title')}
+          message={t('routes.list.noMatch.message')}
+        >
+          <Button
+            variant="secondary"
+            label={t('routes.list.noMatch.showAll')}
+            onPress={() => updateFilter({ tag: null, searchText: '' })}
+          />
+        </MessageState>
+      )}
+      {status === 'ready' && (
+        <>
+          <RouteSummaryList
+            summaries={summaries}
+            onOpen={handleOpen}
+            onEndReached={loadNextPage}
+          />
+          <Button
+            icon={Plus}
+            label={t('routes.list.newRoute')}
+            onPress={handleCreate}
+            style={[
+              styles.floatingButton,
+              { bottom: insets.bottom + SCREEN_MARGIN },
+            ]}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const createStyles = (theme: Theme) =>
+  StyleSheet.create({
+    floatingButton: {
+      ...getShadow(theme),
+      position: 'absolute',
+      right: SCREEN_MARGIN,
+    },
+  });
