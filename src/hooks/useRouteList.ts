@@ -1,4 +1,3 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import {
@@ -9,6 +8,7 @@ import type {
   RouteListFilter,
   RouteSummary,
 } from '../domain/routes/routeSummary';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useTags } from './useTags';
 
 const INITIAL_FILTER: RouteListFilter = {
@@ -21,12 +21,10 @@ type RouteListStatus = 'loading' | 'failed' | 'empty' | 'noMatch' | 'ready';
 
 interface RouteList {
   status: RouteListStatus;
-  summaries: RouteSummary[];
+  summaries: PagedQuery<RouteSummary>;
   tags: string[];
   filter: RouteListFilter;
   updateFilter: (changes: Partial<RouteListFilter>) => void;
-  loadNextPage: () => void;
-  reloadList: () => void;
 }
 
 export function useRouteList(): RouteList {
@@ -38,42 +36,34 @@ export function useRouteList(): RouteList {
     ...chosenFilter,
     tag: tags.find(tag => tag === chosenFilter.tag) ?? null,
   };
-
-  const query = useInfiniteQuery({
+  const summaries = usePagedQuery({
     queryKey: ['routeSummaries', filter],
-    queryFn: ({ pageParam }) => listRouteSummaries(database, filter, pageParam),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.length === ROUTE_PAGE_SIZE ? pages.length : undefined,
-    placeholderData: keepPreviousData,
+    pageSize: ROUTE_PAGE_SIZE,
+    readPage: pageIndex => listRouteSummaries(database, filter, pageIndex),
   });
-  const summaries = query.data?.pages.flat() ?? [];
-
-  function getStatus(): RouteListStatus {
-    if (summaries.length > 0) {
-      return 'ready';
-    }
-    if (query.isError) {
-      return 'failed';
-    }
-    if (query.isPending) {
-      return 'loading';
-    }
-    const isFiltered = filter.tag !== null || filter.searchText !== '';
-    return isFiltered || query.isPlaceholderData ? 'noMatch' : 'empty';
-  }
 
   return {
-    status: getStatus(),
+    status: getListStatus(summaries, filter),
     summaries,
     tags,
     filter,
     updateFilter: changes => setChosenFilter({ ...filter, ...changes }),
-    loadNextPage: () => {
-      if (query.hasNextPage) {
-        void query.fetchNextPage({ cancelRefetch: false });
-      }
-    },
-    reloadList: () => void query.refetch(),
   };
+}
+
+function getListStatus(
+  summaries: PagedQuery<RouteSummary>,
+  filter: RouteListFilter,
+): RouteListStatus {
+  if (summaries.items.length > 0) {
+    return 'ready';
+  }
+  if (summaries.status === 'error') {
+    return 'failed';
+  }
+  if (summaries.status === 'pending') {
+    return 'loading';
+  }
+  const isFiltered = filter.tag !== null || filter.searchText !== '';
+  return isFiltered || summaries.isOutdated ? 'noMatch' : 'empty';
 }

@@ -4,9 +4,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/common/Button';
+import { FloatingButton } from '../components/common/FloatingButton';
 import { IconButton } from '../components/common/IconButton';
 import { LoadFailedState } from '../components/common/LoadFailedState';
 import { LoadingState } from '../components/common/LoadingState';
@@ -17,26 +16,12 @@ import { RouteIllustration } from '../components/routes/RouteIllustration';
 import { RouteSummaryList } from '../components/routes/RouteSummaryList';
 import { useRouteList } from '../hooks/useRouteList';
 import type { PhoneScreenProps } from '../navigation/types';
-import { SCREEN_MARGIN } from '../styles/metrics';
-import { getShadow } from '../styles/surfaces';
-import type { Theme } from '../styles/theme';
-import { useThemedStyles } from '../styles/useThemedStyles';
 
 export function RouteListScreen({
   navigation,
 }: PhoneScreenProps<'RouteList'>): ReactElement {
   const { t } = useTranslation();
-  const styles = useThemedStyles(createStyles);
-  const insets = useSafeAreaInsets();
-  const {
-    status,
-    summaries,
-    tags,
-    filter,
-    updateFilter,
-    loadNextPage,
-    reloadList,
-  } = useRouteList();
+  const { status, summaries, tags, filter, updateFilter } = useRouteList();
 
   const handleOpen = useCallback(
     (routeId: string) => navigation.navigate('RouteDetail', { routeId }),
@@ -64,7 +49,9 @@ export function RouteListScreen({
       }
     >
       {status === 'loading' && <LoadingState />}
-      {status === 'failed' && <LoadFailedState onRetry={reloadList} />}
+      {status === 'failed' && (
+        <LoadFailedState onRetry={summaries.reloadPages} />
+      )}
       {status === 'empty' && (
         <MessageState
           illustration={<RouteIllustration />}
@@ -102,30 +89,17 @@ export function RouteListScreen({
       {status === 'ready' && (
         <>
           <RouteSummaryList
-            summaries={summaries}
+            summaries={summaries.items}
             onOpen={handleOpen}
-            onEndReached={loadNextPage}
+            onEndReached={summaries.loadNextPage}
           />
-          <Button
+          <FloatingButton
             icon={Plus}
             label={t('routes.list.newRoute')}
             onPress={handleCreate}
-            style={[
-              styles.floatingButton,
-              { bottom: insets.bottom + SCREEN_MARGIN },
-            ]}
           />
         </>
       )}
     </Screen>
   );
 }
-
-const createStyles = (theme: Theme) =>
-  StyleSheet.create({
-    floatingButton: {
-      ...getShadow(theme),
-      position: 'absolute',
-      right: SCREEN_MARGIN,
-    },
-  });

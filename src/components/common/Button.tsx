@@ -56,9 +56,9 @@ export function Button({
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[
-        styles.button,
+        buttonStyles.button,
         fill && { backgroundColor: colors[fill] },
-        isBusy && styles.busy,
+        isBusy && buttonStyles.busy,
         style,
       ]}
     >
@@ -68,7 +68,7 @@ export function Button({
         variant="button"
         color={content}
         align="center"
-        style={styles.label}
+        style={buttonStyles.label}
       >
         {label}
       </AppText>
@@ -76,7 +76,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+export const buttonStyles = StyleSheet.create({
   button: {
     alignItems: 'center',
     borderRadius: radii.pill,

@@ -15,7 +15,7 @@ import { OutlineDrawing } from '../common/OutlineDrawing';
 import { PressableSurface } from '../common/PressableSurface';
 import { Figure } from '../common/Statistic';
 import { describeEditDate } from './describeEditDate';
-import { WATCH_STATUS_ICONS } from './watchStatusIcons';
+import { WATCH_STATUS_APPEARANCES } from './watchStatusAppearances';
 
 interface RouteSummaryCardProps {
   summary: RouteSummary;
@@ -43,9 +43,8 @@ export const RouteSummaryCard = memo(
             <Figure {...formatDistance(summary.totalDistanceM)} />
             {watchStatus !== 'notSent' && (
               <Badge
-                icon={WATCH_STATUS_ICONS[watchStatus]}
+                {...WATCH_STATUS_APPEARANCES[watchStatus]}
                 label={t(`routes.watchStatus.${watchStatus}`)}
-                tone={watchStatus === 'waiting' ? 'warning' : 'accent'}
               />
             )}
           </View>

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RouteSummary } from '../../domain/routes/routeSummary';
-import { BUTTON_HEIGHT, SCREEN_MARGIN, spacing } from '../../styles/metrics';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  SCREEN_MARGIN,
+  spacing,
+} from '../../styles/metrics';
 import { RouteSummaryCard } from './RouteSummaryCard';
-
-/** Lets the last card scroll above the floating button. */
-const FLOATING_BUTTON_CLEARANCE = BUTTON_HEIGHT + 2 * SCREEN_MARGIN;
 
 interface RouteSummaryListProps {
   summaries: RouteSummary[];
