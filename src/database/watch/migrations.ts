@@ -1,0 +1,53 @@
+import type { Migration } from '../openDatabase';
+
+// Large columns come last in a table, so that reading the others skips their overflow pages.
+const VERSION_1: Migration = [
+  'CREATE TABLE properties (name TEXT PRIMARY KEY, valueJson TEXT NOT NULL)',
+
+  `CREATE TABLE routes (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    normalizedName TEXT NOT NULL,
+    totalDistanceM REAL NOT NULL,
+    outlineJson TEXT NOT NULL,
+    bestProgressProfileJson TEXT NOT NULL,
+    routeJson TEXT NOT NULL
+  )`,
+
+  // A session has no foreign key to its route: it keeps a copy and outlives a deletion.
+  // sessionJson is null until the session is saved.
+  `CREATE TABLE sessions (
+    id TEXT PRIMARY KEY,
+    status TEXT NOT NULL,
+    sessionJson TEXT
+  )`,
+
+  `CREATE TABLE routeCopies (
+    sessionId TEXT PRIMARY KEY REFERENCES sessions (id) ON DELETE CASCADE,
+    watchRouteJson TEXT NOT NULL
+  )`,
+
+  // The state of the unsaved session, rewritten every few seconds. It has at most one row.
+  `CREATE TABLE sessionStates (
+    sessionId TEXT PRIMARY KEY REFERENCES sessions (id) ON DELETE CASCADE,
+    stateJson TEXT NOT NULL
+  )`,
+
+  `CREATE TABLE trackBlocks (
+    id INTEGER PRIMARY KEY,
+    sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    columnsJson TEXT NOT NULL
+  )`,
+  'CREATE INDEX trackBlocksBySession ON trackBlocks (sessionId)',
+
+  // Heart rate can arrive after the points of the same time were stored, so it is stored apart.
+  `CREATE TABLE heartRateBlocks (
+    id INTEGER PRIMARY KEY,
+    sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    readingsJson TEXT NOT NULL
+  )`,
+  'CREATE INDEX heartRateBlocksBySession ON heartRateBlocks (sessionId)',
+];
+
+/** A released migration never changes. Append a new one. */
+export const WATCH_MIGRATIONS: readonly Migration[] = [VERSION_1];
