@@ -1,0 +1,84 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import type { FileSystem } from '../../services/FileSystem';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+const CHUNK_BYTE_COUNT = 256 * 1024;
+
+export type TextFileErrorReason =
+  'tooLarge' | 'notUtf8' | 'truncated' | 'aborted';
+
+export class TextFileError extends Error {
+  override readonly name = 'TextFileError';
+
+  constructor(
+    readonly reason: TextFileErrorReason,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface ReadControls {
+  signal?: AbortSignal;
+  /** `fraction` is from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+interface ReadOptions extends ReadControls {
+  /** A larger file is refused before any of it is read. */
+  maxByteCount: number;
+  /** The next chunk is read once the returned promise, if any, resolves. */
+  onText: (text: string) => void | Promise<void>;
+}
+
+/** Reads a UTF-8 file, without its BOM, and lets the UI run between chunks. */
+export async function readTextChunks(
+  fileSystem: FileSystem,
+  uri: string,
+  { maxByteCount, onText, onProgress, signal }: ReadOptions,
+): Promise<void> {
+  const byteCount = await fileSystem.getByteCount(uri);
+  if (byteCount > maxByteCount) {
+    throw new TextFileError(
+      'tooLarge',
+      `the file is too large: ${byteCount} bytes, over the limit of ${maxByteCount}`,
+    );
+  }
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
+    if (offset > 0) {
+      await yieldToEventLoop();
+    }
+    const bytes = await fileSystem.readBytes(uri, offset, CHUNK_BYTE_COUNT);
+    if (signal?.aborted) {
+      throw new TextFileError('aborted', `aborted at byte offset ${offset}`);
+    }
+    await onText(decodeChunk(decoder, bytes));
+    onProgress?.((offset + bytes.length) / byteCount);
+  }
+  assertCompleteCharacter(decoder);
+}
+
+type Decoder = InstanceType<typeof TextDecoder>;
+
+function decodeChunk(decoder: Decoder, bytes: Uint8Array): string {
+  try {
+    return decoder.decode(bytes, { stream: true });
+  } catch {
+    throw new TextFileError(
+      'notUtf8',
+      'the file is not UTF-8: it is binary, or has an unsupported encoding such as UTF-16 or ISO-8859-1',
+    );
+  }
+}
+
+function assertCompleteCharacter(decoder: Decoder): void {
+  try {
+    decoder.decode();
+  } catch {
+    throw new TextFileError(
+      'truncated',
+      'the file is truncated inside a UTF-8 sequence',
+    );
+  }
+}

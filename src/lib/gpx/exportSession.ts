@@ -1,0 +1,19 @@
+import { buildGpxFileName } from '../../domain/gpx/gpxFileName';
+import { writeSessionGpx } from '../../domain/gpx/writeSessionGpx';
+import type { Session } from '../../domain/sessions/types';
+import type { PhoneRuntime } from '../phoneRuntime';
+import { readRecordedSession } from './readRecordedSession';
+import { shareGpxFile, type ShareOutcome } from './shareGpxFile';
+
+/** Opens the share sheet on the recorded track. The file name has the session's local date. */
+export async function exportSession(
+  runtime: PhoneRuntime,
+  session: Session,
+): Promise<ShareOutcome> {
+  const recordedSession = await readRecordedSession(runtime.database, session);
+  const fileName = buildGpxFileName(recordedSession.route.name, {
+    timestamp: session.startAt,
+    utcOffsetMinutes: session.utcOffsetMinutes,
+  });
+  return shareGpxFile(runtime, fileName, writeSessionGpx(recordedSession));
+}
