@@ -1,13 +1,13 @@
 import { render } from '@testing-library/react-native';
 import { App } from '../App';
 import type { PhoneServices } from '../src/services/AppServices';
-import { enableReducedMotion } from './enableReducedMotion';
+import { configureTestUi } from './configureTestUi';
 import { fakeMapRenderer } from './fakes/fakeMapRenderer';
 import { flushUpdates } from './flushUpdates';
 
 /** Launches the phone app and waits for its first screen. */
 export async function renderPhoneApp(services: PhoneServices) {
-  enableReducedMotion();
+  configureTestUi();
   const view = render(
     <App services={{ ...services, mapRenderer: fakeMapRenderer }} />,
   );

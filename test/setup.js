@@ -1,5 +1,9 @@
-/* global jest */
+/* global afterEach, jest */
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+afterEach(() => {
+  jest.useRealTimers();
+});

@@ -34,6 +34,8 @@ export interface Toast {
   /** A second line that says what to do next. */
   hint?: string;
   action?: LabelledAction;
+  /** Moves the toast down, clear of a control under the header. */
+  topOffset?: number;
 }
 
 interface ToastViewProps extends Toast {
@@ -46,6 +48,7 @@ export function ToastView({
   message,
   hint,
   action,
+  topOffset = 0,
   isVisible,
   onDismiss,
 }: ToastViewProps): ReactElement | null {
@@ -75,7 +78,7 @@ export function ToastView({
         !action && styles.passiveToast,
         {
           opacity: progress,
-          top: insets.top + HEADER_HEIGHT,
+          top: insets.top + HEADER_HEIGHT + topOffset,
           transform: [{ translateY }],
         },
       ]}
