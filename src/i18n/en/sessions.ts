@@ -1,1 +1,107 @@
-export const sessions = {} as const;
+export const sessions = {
+  badges: { best: 'Best', partial: 'Partial' },
+  statistics: {
+    duration: 'Duration',
+    distance: 'Distance',
+    pace: 'Pace',
+    speed: 'Average speed',
+    routeTime: 'Route time',
+    start: 'Start',
+    end: 'End',
+    pointsReached: 'Points reached',
+    reachedOfTotal: '{{reachedCount}} of {{totalCount}}',
+  },
+  detail: {
+    timeRange: '{{startTime}} – {{endTime}}',
+    best: 'Your fastest time on this route.',
+    behindBest: '{{duration}} behind your best time.',
+    equalToBest: 'Level with your best time.',
+    partial:
+      'This session didn’t cover the route from start to finish, so it has no route time.',
+    routeChanged: 'Route changed since this session',
+    planned: 'Planned',
+    recorded: 'Recorded',
+    details: 'Details',
+    status: 'Status',
+    transferred: 'Transferred from your watch',
+    saved: 'Saved on this phone',
+    noTrack: 'Your watch had no GPS signal, so there is no track to show.',
+    trackFailed: 'The track didn’t load.',
+    missing: {
+      title: 'Session not found',
+      message: 'It may have been deleted. Go back to choose another.',
+      action: 'Go back',
+    },
+  },
+  actions: {
+    export: 'Export GPX',
+    exporting: 'Exporting…',
+    exported: 'GPX exported',
+    saveAsRoute: 'Save as route',
+    deleted: 'Session deleted',
+    confirmDelete: {
+      title: 'Delete this session?',
+      message:
+        'The track, heart rate and times from {{date}} will be gone for good. The route stays.',
+      action: 'Delete session',
+    },
+  },
+  chart: {
+    loading: 'Loading chart',
+    noValue: 'No reading',
+  },
+  heartRate: {
+    title: 'Heart rate',
+    chart: 'Heart rate over time',
+    average: 'Average',
+    maximum: 'Maximum',
+    minimum: 'Minimum',
+    missing:
+      'No heart rate was recorded. Allow heart rate for Waylark on your watch, and wear it snugly.',
+  },
+  elevation: {
+    title: 'Elevation',
+    chart: 'Elevation over distance',
+    ascent: 'Ascent',
+    highest: 'Highest',
+    lowest: 'Lowest',
+    missing: 'No elevation was recorded along this session.',
+    incomplete:
+      'Points placed by hand have no elevation, so the real ascent may be higher.',
+  },
+  splits: {
+    title: 'Splits',
+    showAll: 'Show all {{splitCount}} splits',
+  },
+  compare: {
+    title: 'Compare',
+    sessionName: 'Session {{letter}}',
+    averageHeartRate: 'Avg heart rate',
+    labelWithUnit: '{{label}} ({{unit}})',
+    fastest: 'fastest',
+    noneFinished:
+      'None of these sessions finished the route, so Best marks the shortest duration.',
+    noSharedPath:
+      'The route’s line changed between these sessions, so their splits and time gaps can’t be compared.',
+    partlySharedPath:
+      'The route’s line changed between these sessions. Splits and time gaps cover only those on the same line: {{letters}}.',
+    noTrack: 'No GPS track was recorded for {{letters}}.',
+    tracksFailed: 'The tracks didn’t load.',
+    loadingTracks: 'Loading tracks',
+    irregularSplit: '{{duration}}*',
+    irregularSplitNote:
+      '* Covers a different distance, after a missed checkpoint or a late start.',
+    timeGaps: {
+      title: 'Time behind the best',
+      chart: 'Time behind the best along the route',
+      hint: 'Drag along the chart to replay the race on the map.',
+      withoutPartial: 'Partial sessions are left out.',
+      tooFewFinished:
+        'This chart needs two sessions that covered the route from start to finish.',
+    },
+    missing: {
+      title: 'Nothing to compare',
+      message: 'Go back and select 2 to 4 sessions of one route.',
+    },
+  },
+} as const;
