@@ -1,5 +1,5 @@
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
-import type { ImageSourcePropType } from 'react-native';
+import type { ImageRequireSource } from 'react-native';
 import type { LatLng, MapRegion } from '../domain/geometry/types';
 
 export const MAP_LAYERS = ['standard', 'terrain', 'satellite'] as const;
@@ -17,17 +17,16 @@ export interface MapCamera {
 }
 
 export interface MapCanvasProps {
-  cameraRef?: Ref<MapCamera>;
+  cameraRef: Ref<MapCamera>;
   /** A region's position is the center of the area inside `padding`. */
   initialRegion: MapRegion;
   /** The edges that panels cover. The provider's logo stays inside them. */
   padding: MapPadding;
   layer: MapLayer;
-  isInteractive: boolean;
   accessibilityLabel: string;
   onPress?: (position: LatLng) => void;
   /** Called once the camera has stopped moving. */
-  onRegionChange?: (region: MapRegion) => void;
+  onRegionChange: (region: MapRegion, cause: { isGesture: boolean }) => void;
   children?: ReactNode;
 }
 
@@ -44,7 +43,7 @@ export interface MapMarkerProps {
   anchor: { x: number; y: number };
   zIndex: number;
   /** A marker draws either `image` or `children`. Images are much cheaper on Android. */
-  image?: { source: ImageSourcePropType; size: number };
+  image?: ImageRequireSource;
   children?: ReactElement;
   /** Android draws `children` into a bitmap once, and again when this value changes. */
   appearanceKey?: string;

@@ -1,5 +1,6 @@
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
+import type { MapRegion } from '../../src/domain/geometry/types';
 import type {
   MapCanvasProps,
   MapMarkerProps,
@@ -9,11 +10,20 @@ import type {
 
 // Each part passes its props on to a view, where a test reads them or fires their handlers.
 
+/** The view's `region` prop is the camera. Firing `regionChange` stands for a pan or a pinch. */
 function FakeCanvas({ cameraRef, ...props }: MapCanvasProps) {
+  const [region, setRegion] = useState(props.initialRegion);
+
+  function moveCamera(nextRegion: MapRegion, cause = { isGesture: true }) {
+    setRegion(nextRegion);
+    props.onRegionChange(nextRegion, cause);
+  }
   useImperativeHandle(cameraRef, () => ({
-    moveToRegion: region => props.onRegionChange?.(region),
+    moveToRegion: nextRegion => moveCamera(nextRegion, { isGesture: false }),
   }));
-  return <View testID="map" {...props} />;
+
+  const viewProps = { ...props, region, onRegionChange: moveCamera };
+  return <View testID="map" {...viewProps} />;
 }
 
 function FakePolyline(props: MapPolylineProps) {

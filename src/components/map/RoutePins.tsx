@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { assignPointRoles } from '../../domain/routes/pointRoles';
+import {
+  ROUTE_POINT_KINDS,
+  type RouteGeometry,
+  type RoutePointKind,
+} from '../../domain/routes/types';
+import { RoutePin, type RoutePinHandlers } from './RoutePin';
+import { selectVisiblePoints } from './selectVisiblePoints';
+import { useMapViewport } from './useMapViewport';
+
+interface RoutePinsProps extends RoutePinHandlers {
+  route: RouteGeometry;
+  /** The start, the finish and the selected point are drawn whatever their kind. */
+  kinds?: readonly RoutePointKind[];
+  selectedPointId?: string | null;
+}
+
+/** With stable handlers, a change to one point renders only its pin. */
+export function RoutePins({
+  route,
+  kinds = ROUTE_POINT_KINDS,
+  selectedPointId,
+  ...handlers
+}: RoutePinsProps): ReactNode {
+  const viewport = useMapViewport();
+  const roles = assignPointRoles(route);
+  const visiblePoints = selectVisiblePoints(
+    route.points.filter(point => kinds.includes(point.kind)),
+    viewport,
+  );
+
+  return route.points.map((point, index) => {
+    const role = roles[index];
+    const isSelected = point.id === selectedPointId;
+    const isPathEnd = role.type === 'start' || role.type === 'finish';
+    return (
+      (isSelected || isPathEnd || visiblePoints.has(point)) && (
+        <RoutePin
+          key={point.id}
+          point={point}
+          isSelected={isSelected}
+          {...role}
+          {...handlers}
+        />
+      )
+    );
+  });
+}

@@ -1,0 +1,59 @@
+import type { MapSize } from './cameraFit';
+import { projectToMap, unwrapPosition, type MapPoint } from './mercator';
+import type { LatLng, MapRegion } from './types';
+
+/** The part of the map that gets markers: a square that covers the screen with a margin. */
+export interface MapViewport {
+  /** An integer, so that a small zoom change keeps the same markers. */
+  zoom: number;
+  centerLng: number;
+  center: MapPoint;
+  halfSize: number;
+}
+
+/** Padding moves the camera's center off the screen's center, so half a screen is not enough. */
+const HALF_SIZE_IN_SCREENS = 0.75;
+
+export function computeViewport(region: MapRegion, size: MapSize): MapViewport {
+  const zoom = Math.round(region.zoom);
+  const screenSize =
+    Math.max(size.width, size.height) * 2 ** (zoom - region.zoom);
+  return {
+    zoom,
+    centerLng: region.lng,
+    center: projectToMap(region, zoom),
+    halfSize: screenSize * HALF_SIZE_IN_SCREENS,
+  };
+}
+
+export function isInViewport(
+  { x, y }: MapPoint,
+  { center, halfSize }: MapViewport,
+): boolean {
+  return (
+    Math.abs(x - center.x) <= halfSize && Math.abs(y - center.y) <= halfSize
+  );
+}
+
+/**
+ * Keeps the first of `positions` in each grid cell of the viewport. The grid is fixed to the
+ * world, so panning or moving one position leaves the choice in every other cell unchanged.
+ */
+export function thinPositions<Position extends LatLng>(
+  positions: readonly Position[],
+  viewport: MapViewport,
+  cellSize: number,
+): Position[] {
+  const positionsByCell = new Map<string, Position>();
+  for (const position of positions) {
+    const point = projectToMap(
+      unwrapPosition(position, viewport.centerLng),
+      viewport.zoom,
+    );
+    const cellKey = `${Math.floor(point.x / cellSize)},${Math.floor(point.y / cellSize)}`;
+    if (isInViewport(point, viewport) && !positionsByCell.has(cellKey)) {
+      positionsByCell.set(cellKey, position);
+    }
+  }
+  return [...positionsByCell.values()];
+}
