@@ -3,11 +3,13 @@ import { openDatabase } from '../database/openDatabase';
 import { WATCH_MIGRATIONS } from '../database/watch/migrations';
 import type { WatchServices } from '../services/AppServices';
 import { DiagnosticsLog } from './diagnostics/DiagnosticsLog';
+import { RecordingController } from './recording/RecordingController';
 
 /** The running watch app without its UI. */
 export interface WatchRuntime extends WatchServices {
   database: Database;
   diagnostics: DiagnosticsLog;
+  recorder: RecordingController;
   stopRuntime: () => Promise<void>;
 }
 
@@ -19,11 +21,15 @@ export async function startWatchRuntime(
     WATCH_MIGRATIONS,
   );
   const diagnostics = await DiagnosticsLog.load(database, services.clock);
+  const dependencies = { ...services, database, diagnostics };
+  const recorder = await RecordingController.load(dependencies);
 
   return {
-    ...services,
-    database,
-    diagnostics,
-    stopRuntime: () => database.close(),
+    ...dependencies,
+    recorder,
+    stopRuntime: () => {
+      recorder.stopSensors();
+      return database.close();
+    },
   };
 }

@@ -1,4 +1,5 @@
 import type { Migration } from '../openDatabase';
+import { WATCH_SYNC_TABLES } from '../sync/syncTables';
 
 // Large columns come last in a table, so that reading the others skips their overflow pages.
 const VERSION_1: Migration = [
@@ -15,10 +16,10 @@ const VERSION_1: Migration = [
   )`,
 
   // A session has no foreign key to its route: it keeps a copy and outlives a deletion.
-  // sessionJson is null until the session is saved.
+  // status and sessionJson are null until the session is saved.
   `CREATE TABLE sessions (
     id TEXT PRIMARY KEY,
-    status TEXT NOT NULL,
+    status TEXT,
     sessionJson TEXT
   )`,
 
@@ -47,6 +48,8 @@ const VERSION_1: Migration = [
     readingsJson TEXT NOT NULL
   )`,
   'CREATE INDEX heartRateBlocksBySession ON heartRateBlocks (sessionId)',
+
+  ...WATCH_SYNC_TABLES,
 ];
 
 /** A released migration never changes. Append a new one. */

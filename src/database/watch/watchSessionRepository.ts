@@ -69,7 +69,7 @@ export async function countWaitingSessions(
   const [{ sessionCount }] = await executor.executeSql<{
     sessionCount: number;
   }>(
-    "SELECT COUNT(*) AS sessionCount FROM sessions WHERE status = 'completed' AND sessionJson IS NOT NULL",
+    "SELECT COUNT(*) AS sessionCount FROM sessions WHERE status = 'completed'",
   );
   return sessionCount;
 }
