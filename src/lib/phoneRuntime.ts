@@ -5,12 +5,15 @@ import { readSettings } from '../database/settingsRepository';
 import type { Settings } from '../domain/settings/types';
 import type { PhoneServices } from '../services/AppServices';
 import { DiagnosticsLog } from './diagnostics/DiagnosticsLog';
+import { startPhoneSync } from './sync/phoneSync';
+import type { RunningSync } from './sync/types';
 
 /** The running phone app without its UI. Each use case takes the members that it needs. */
 export interface PhoneRuntime extends PhoneServices {
   database: Database;
   diagnostics: DiagnosticsLog;
   initialSettings: Settings;
+  onSyncNotice: RunningSync['onNotice'];
   stopRuntime: () => Promise<void>;
 }
 
@@ -22,12 +25,18 @@ export async function startPhoneRuntime(
     PHONE_MIGRATIONS,
   );
   const diagnostics = await DiagnosticsLog.load(database, services.clock);
+  const initialSettings = await readSettings(database);
+  const sync = startPhoneSync({ ...services, database, diagnostics });
 
   return {
     ...services,
     database,
     diagnostics,
-    initialSettings: await readSettings(database),
-    stopRuntime: () => database.close(),
+    initialSettings,
+    onSyncNotice: sync.onNotice,
+    stopRuntime: () => {
+      sync.stopSync();
+      return database.close();
+    },
   };
 }

@@ -1,4 +1,5 @@
 import type { Migration } from '../openDatabase';
+import { PHONE_SYNC_TABLES } from '../sync/syncTables';
 
 // Android 7 has SQLite 3.9: no UPSERT, RETURNING, TRUE, row values or window functions.
 // Large columns come last in a table, so that reading the others skips their overflow pages.
@@ -83,6 +84,8 @@ const VERSION_1: Migration = [
     columnsJson TEXT NOT NULL
   )`,
   'CREATE INDEX trackBlocksBySession ON trackBlocks (sessionId)',
+
+  ...PHONE_SYNC_TABLES,
 ];
 
 /** A released migration never changes. Append a new one. */

@@ -11,6 +11,7 @@ import {
 import type { Route, RouteDraft } from '../../domain/routes/types';
 import { findRouteViolation } from '../../domain/routes/validateRoute';
 import type { PhoneRuntime } from '../phoneRuntime';
+import { queueRouteUpdate } from '../sync/phoneQueue';
 
 /** Stores every draft as a new route, or none of them. */
 export async function saveNewRoutes(
@@ -31,7 +32,7 @@ export async function saveNewRoutes(
 
 /** Leaves the route and its `updatedAt` alone when `draft` changes nothing. */
 export async function saveRouteChanges(
-  { database, clock }: PhoneRuntime,
+  { database, clock, createId }: PhoneRuntime,
   routeId: string,
   draft: RouteDraft,
 ): Promise<Route> {
@@ -46,6 +47,7 @@ export async function saveRouteChanges(
     }
     const route = buildNextVersion(storedRoute, draft, clock.getEpochMs());
     await updateRoute(transaction, route);
+    await queueRouteUpdate(transaction, { clock, createId }, routeId);
     return route;
   });
 }

@@ -1,0 +1,7 @@
+export class MalformedMessageError extends Error {
+  override readonly name = 'MalformedMessageError';
+}
+
+export class NewerProtocolError extends Error {
+  override readonly name = 'NewerProtocolError';
+}
