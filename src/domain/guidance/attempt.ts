@@ -5,8 +5,7 @@ import { findDueMarkers, findDueTurns } from './prompts';
 import { findReachedPointIndexes } from './reachedPoints';
 import {
   addSplit,
-  advanceTiming,
-  createProgressSample,
+  completeTiming,
   startTiming,
   type ProgressSample,
   type RouteTiming,
@@ -111,14 +110,11 @@ function finishAttempt(
   attempt: Attempt,
   fix: GuidanceFix,
 ): Attempt {
-  const { path, lengthM } = plan;
-  const endSample = createProgressSample(lengthM, fix);
-  const timing = advanceTiming(plan, attempt.timing, endSample);
   return {
     ...attempt,
-    nextPointIndex: path.length,
+    nextPointIndex: plan.path.length,
     finishTimeS: fix.movingTimeS,
-    timing: addSplit(timing, path[path.length - 1], fix.movingTimeS),
+    timing: completeTiming(plan, attempt.timing, fix),
   };
 }
 

@@ -153,6 +153,20 @@ export function advanceTiming(
   };
 }
 
+/** The end can be reached from anywhere in the matching window, which is not a skip. */
+export function completeTiming(
+  plan: GuidancePlan,
+  timing: RouteTiming,
+  fix: GuidanceFix,
+): RouteTiming {
+  const { path, lengthM } = plan;
+  const endSample = createProgressSample(lengthM, fix);
+  return {
+    ...addSplit(timing, path[path.length - 1], fix.movingTimeS),
+    progressProfile: extendProfile(plan, timing, endSample),
+  };
+}
+
 /** Whole seconds on the route clock. */
 export function computeRouteTimeS(
   { departure }: RouteTiming,
