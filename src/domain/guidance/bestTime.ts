@@ -4,7 +4,7 @@ import { computeRouteTimeS, isTimedFromStart } from './routeTiming';
 import type { GuidancePlan } from './types';
 
 /** `fraction` 0 is the start of the path and 1 is its end. */
-function interpolateProfileTimeS(
+export function interpolateProfileTimeS(
   profile: ProgressProfile,
   fraction: number,
 ): number {

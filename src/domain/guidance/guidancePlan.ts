@@ -17,7 +17,8 @@ interface MarkerPass extends PlannedPoint {
   crossTrackDistanceM: number;
 }
 
-function planPath(route: RouteGeometry): PlannedPoint[] {
+/** The path's points with their roles and distances from the start. */
+export function planPath(route: RouteGeometry): PlannedPoint[] {
   const line = getPathLine(route);
   const roles = assignPointRoles({ points: line, loop: false });
   const distancesM = computeCumulativeDistancesM(line);
