@@ -14,7 +14,9 @@ import { Screen } from '../components/common/Screen';
 import { RouteFilterBar } from '../components/routes/RouteFilterBar';
 import { RouteIllustration } from '../components/routes/RouteIllustration';
 import { RouteSummaryList } from '../components/routes/RouteSummaryList';
+import { useIncomingDocuments } from '../hooks/useIncomingDocuments';
 import { useRouteList } from '../hooks/useRouteList';
+import { useSyncNotices } from '../hooks/useSyncNotices';
 import type { PhoneScreenProps } from '../navigation/types';
 
 export function RouteListScreen({
@@ -22,6 +24,9 @@ export function RouteListScreen({
 }: PhoneScreenProps<'RouteList'>): ReactElement {
   const { t } = useTranslation();
   const { status, summaries, tags, filter, updateFilter } = useRouteList();
+  // This screen is the root of the stack, so it stays mounted to receive app-wide events.
+  useIncomingDocuments();
+  useSyncNotices();
 
   const handleOpen = useCallback(
     (routeId: string) => navigation.navigate('RouteDetail', { routeId }),

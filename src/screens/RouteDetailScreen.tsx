@@ -1,0 +1,125 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MapCursorDot } from '../components/charts/MapCursorDot';
+import { Button } from '../components/common/Button';
+import { IconButton } from '../components/common/IconButton';
+import { QueryFallback } from '../components/common/QueryFallback';
+import { MapDetailLayout } from '../components/map/MapDetailLayout';
+import { RouteOverlay } from '../components/map/RouteOverlay';
+import { RouteActionSheet } from '../components/routes/RouteActionSheet';
+import { RouteOverview } from '../components/routes/RouteOverview';
+import { RouteSessionList } from '../components/routes/RouteSessionList';
+import { useRouteActions } from '../hooks/useRouteActions';
+import { useRouteDetailQuery } from '../hooks/useRouteDetailQuery';
+import type { RouteDetail } from '../lib/routes/loadRouteDetail';
+import type { PhoneScreenProps } from '../navigation/types';
+import { createMapCursorStore } from '../stores/mapCursorStore';
+
+type RouteDetailScreenProps = PhoneScreenProps<'RouteDetail'>;
+
+export function RouteDetailScreen({
+  navigation,
+  route: { params },
+}: RouteDetailScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useRouteDetailQuery(params.routeId);
+  if (!query.data) {
+    return (
+      <QueryFallback
+        query={query}
+        missing={{
+          icon: RouteOff,
+          title: t('routes.detail.missing.title'),
+          message: t('routes.detail.missing.message'),
+        }}
+        onBack={() => navigation.goBack()}
+      />
+    );
+  }
+  return (
+    <LoadedRouteDetail
+      key={params.routeId}
+      detail={query.data}
+      navigation={navigation}
+    />
+  );
+}
+
+interface LoadedRouteDetailProps extends Pick<
+  RouteDetailScreenProps,
+  'navigation'
+> {
+  detail: RouteDetail;
+}
+
+function LoadedRouteDetail({
+  detail,
+  navigation,
+}: LoadedRouteDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const { route } = detail;
+  const actions = useRouteActions(detail);
+  const [mapCursor] = useState(createMapCursorStore);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const handleOpenSession = useCallback(
+    (sessionId: string) => navigation.navigate('SessionDetail', { sessionId }),
+    [navigation],
+  );
+
+  return (
+    <>
+      <MapDetailLayout
+        fitPositions={route.points}
+        mapContent={
+          <>
+            <RouteOverlay route={route} />
+            <MapCursorDot mapCursor={mapCursor} />
+          </>
+        }
+        actions={
+          <IconButton
+            isFloating
+            icon={Ellipsis}
+            label={t('routes.detail.moreActions')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+        onBack={() => navigation.goBack()}
+      >
+        <RouteSessionList
+          detail={detail}
+          header={
+            <RouteOverview
+              detail={detail}
+              mapCursor={mapCursor}
+              onEdit={() =>
+                navigation.navigate('RouteEditor', { routeId: route.id })
+              }
+            />
+          }
+          footer={
+            <Button
+              variant="destructiveText"
+              icon={Trash}
+              label={t('routes.detail.deleteRoute')}
+              onPress={actions.confirmDeletion}
+            />
+          }
+          onOpen={handleOpenSession}
+          onCompare={sessionIds =>
+            navigation.navigate('Compare', { sessionIds })
+          }
+        />
+      </MapDetailLayout>
+      <RouteActionSheet
+        isOpen={isMenuOpen}
+        detail={detail}
+        actions={actions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
