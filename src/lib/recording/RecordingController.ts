@@ -15,6 +15,7 @@ import type { SessionSnapshot } from '../../domain/recording/sessionSnapshot';
 import { buildSession } from '../../domain/recording/sessionSummary';
 import type { Session } from '../../domain/sessions/types';
 import { Emitter } from '../../services/Emitter';
+import { queueSessionTransfer } from '../sync/watchSync';
 import { ActiveSession, type RecordingDependencies } from './ActiveSession';
 import { updateBestProfile } from './updateBestProfile';
 
@@ -112,6 +113,7 @@ export class RecordingController {
       const session = buildSession(snapshot);
       await activeSession.runTransaction(async transaction => {
         await markSessionSaved(transaction, session);
+        await queueSessionTransfer(transaction, this.dependencies, session.id);
         await updateBestProfile(transaction, session, snapshot.route);
       });
       return session;
