@@ -3,7 +3,7 @@ import type { LatLng } from '../domain/geometry/types';
 
 interface MapCursorState {
   /** The position of each series' selected sample. Empty without a selection. */
-  positionsBySeriesId: Record<string, LatLng>;
+  positionsBySeriesId: Partial<Record<string, LatLng>>;
 }
 
 /** Connects a screen's charts to its map, so that a drag re-renders only the map's markers. */

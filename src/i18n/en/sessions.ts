@@ -1,5 +1,6 @@
 export const sessions = {
   badges: { best: 'Best', partial: 'Partial' },
+  trackFailed: 'The GPS track didn’t load.',
   statistics: {
     duration: 'Duration',
     distance: 'Distance',
@@ -26,11 +27,9 @@ export const sessions = {
     transferred: 'Transferred from your watch',
     saved: 'Saved on this phone',
     noTrack: 'Your watch had no GPS signal, so there is no track to show.',
-    trackFailed: 'The track didn’t load.',
     missing: {
       title: 'Session not found',
       message: 'It may have been deleted. Go back to choose another.',
-      action: 'Go back',
     },
   },
   actions: {
@@ -71,14 +70,18 @@ export const sessions = {
   },
   splits: {
     title: 'Splits',
-    showAll: 'Show all {{splitCount}} splits',
+    showMore_one: 'Show {{count}} more split',
+    showMore_other: 'Show {{count}} more splits',
   },
   compare: {
     title: 'Compare',
     sessionName: 'Session {{letter}}',
     averageHeartRate: 'Avg heart rate',
-    labelWithUnit: '{{label}} ({{unit}})',
-    fastest: 'fastest',
+    distance: 'Distance ({{unit}})',
+    pace: 'Pace ({{unit}})',
+    value: '{{letter}}\u00A0{{value}}',
+    fastestValue: '{{letter}} {{value}} fastest',
+    selectionHint: 'Tap a date to see only its track on the map.',
     noneFinished:
       'None of these sessions finished the route, so Best marks the shortest duration.',
     noSharedPath:
@@ -86,7 +89,6 @@ export const sessions = {
     partlySharedPath:
       'The route’s line changed between these sessions. Splits and time gaps cover only those on the same line: {{letters}}.',
     noTrack: 'No GPS track was recorded for {{letters}}.',
-    tracksFailed: 'The tracks didn’t load.',
     loadingTracks: 'Loading tracks',
     irregularSplit: '{{duration}}*',
     irregularSplitNote:

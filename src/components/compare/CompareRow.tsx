@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TableRow, TableValue } from '../sessions/TableRow';
+import { CompareColumns } from './CompareTable';
+import { SESSION_SYMBOLS } from './sessionSymbols';
+
+export interface CompareValue {
+  sessionIndex: number;
+  text: string;
+  isFastest: boolean;
+}
+
+interface CompareRowProps {
+  label: string;
+  values: CompareValue[];
+}
+
+/** Screen readers get one phrase: "Duration, A 12:41 fastest, B 13:08". */
+export function CompareRow({ label, values }: CompareRowProps): ReactElement {
+  const { t } = useTranslation();
+  const spokenValues = values.map(({ sessionIndex, text, isFastest }) =>
+    t(isFastest ? 'sessions.compare.fastestValue' : 'sessions.compare.value', {
+      letter: SESSION_SYMBOLS[sessionIndex].letter,
+      value: text,
+    }),
+  );
+  return (
+    <TableRow label={[label, ...spokenValues].join(', ')}>
+      <CompareColumns
+        label={label}
+        cells={values.map(({ text, isFastest }) => (
+          <TableValue
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            align="center"
+            variant={isFastest ? 'bodyStrong' : 'body'}
+            color={isFastest ? 'accentText' : 'text'}
+          >
+            {text}
+          </TableValue>
+        ))}
+      />
+    </TableRow>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../context/RuntimeContext';
+import type { LatLng } from '../../domain/geometry/types';
+import { MAX_COMPARED_SESSION_COUNT } from '../../domain/sessions/sessionSummary';
+import type { MapCursorStore } from '../../stores/mapCursorStore';
+import { useTheme } from '../../styles/theme';
+import { CENTER_ANCHOR, zIndexes } from '../map/mapConstants';
+import { TrackLine } from '../map/TrackLine';
+import { SessionLetter } from './SessionLetter';
+import { SESSION_SYMBOLS } from './sessionSymbols';
+
+interface ComparedTrackProps {
+  index: number;
+  lines: LatLng[][];
+  mapCursor: MapCursorStore;
+}
+
+/** A track with its session's letter, which follows the selection in the time gap chart. */
+export function ComparedTrack({
+  index,
+  lines,
+  mapCursor,
+}: ComparedTrackProps): ReactElement {
+  const color = useTheme().colors.trackColors[index];
+  const vertices = lines.flat();
+  // Tracks of one route overlap, so each letter is on a different part of its track.
+  const fraction = (index + 0.5) / MAX_COMPARED_SESSION_COUNT;
+  return (
+    <>
+      {lines.map((line, lineIndex) => (
+        <TrackLine key={lineIndex} positions={line} color={color} />
+      ))}
+      <LetterMarker
+        index={index}
+        defaultPosition={vertices.at(Math.floor(vertices.length * fraction))}
+        mapCursor={mapCursor}
+      />
+    </>
+  );
+}
+
+interface LetterMarkerProps extends Omit<ComparedTrackProps, 'lines'> {
+  defaultPosition: LatLng | undefined;
+}
+
+function LetterMarker({
+  index,
+  defaultPosition,
+  mapCursor,
+}: LetterMarkerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { Marker } = useRuntime().mapRenderer;
+  const { letter } = SESSION_SYMBOLS[index];
+  const position =
+    useStore(mapCursor, state => state.positionsBySeriesId[letter]) ??
+    defaultPosition;
+
+  return position === undefined ? null : (
+    <Marker
+      position={position}
+      anchor={CENTER_ANCHOR}
+      zIndex={zIndexes.positionDot}
+      appearanceKey={colors.trackColors[index]}
+      accessibilityLabel={t('sessions.compare.sessionName', { letter })}
+    >
+      <SessionLetter index={index} />
+    </Marker>
+  );
+}

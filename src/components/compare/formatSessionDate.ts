@@ -1,0 +1,32 @@
+import type { ComparedSession } from '../../domain/sessions/comparison';
+import { getStartTime } from '../../domain/sessions/sessionTimes';
+import {
+  countCalendarDays,
+  getWallClockDate,
+} from '../../domain/units/localTime';
+import { formatLocalTime } from '../../i18n/dateFormats';
+
+/** Between sessions further apart than this, the day and month do not imply the year. */
+const MAX_YEARLESS_SPAN_DAYS = 180;
+
+/** The day and month, followed by the year and the start time where `sessions` need them. */
+export function formatSessionDate(
+  sessions: readonly ComparedSession[],
+  index: number,
+): string[] {
+  const startTimes = sessions.map(({ session }) => getStartTime(session));
+  const spansDays = startTimes.flatMap((first, firstIndex) =>
+    startTimes
+      .slice(firstIndex + 1)
+      .map(second => Math.abs(countCalendarDays(first, second))),
+  );
+  const startTime = startTimes[index];
+  const parts = [formatLocalTime(startTime, 'dayMonth')];
+  if (Math.max(...spansDays) > MAX_YEARLESS_SPAN_DAYS) {
+    parts.push(String(getWallClockDate(startTime).getUTCFullYear()));
+  }
+  if (spansDays.includes(0)) {
+    parts.push(formatLocalTime(startTime, 'time'));
+  }
+  return parts;
+}

@@ -1,0 +1,91 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isPathPoint } from '../../domain/routes/routePath';
+import { getEndTime, getStartTime } from '../../domain/sessions/sessionTimes';
+import type { SessionWithRoute } from '../../domain/sessions/splits';
+import type { Session } from '../../domain/sessions/types';
+import { formatDuration } from '../../domain/units/duration';
+import { countCalendarDays } from '../../domain/units/localTime';
+import { formatLocalTime } from '../../i18n/dateFormats';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
+import { TitledCard } from '../charts/TitledCard';
+import { TableLabel, TableRow, TableValue } from './TableRow';
+
+export function SessionFactsCard({
+  session,
+  route,
+}: SessionWithRoute): ReactElement {
+  const { t } = useTranslation();
+  const { formatSpeed } = useQuantityFormatter();
+  const { distanceM, movingDurationS: durationS, routeDurationS } = session;
+  return (
+    <TitledCard icon={ListChecks} title={t('sessions.detail.details')}>
+      <Fact
+        label={t('sessions.statistics.start')}
+        value={formatLocalTime(getStartTime(session), 'time')}
+      />
+      <Fact
+        label={t('sessions.statistics.end')}
+        value={formatEndTime(session)}
+      />
+      <Fact
+        label={t('sessions.statistics.routeTime')}
+        value={
+          routeDurationS === null
+            ? t('common.noValue')
+            : formatDuration(routeDurationS)
+        }
+      />
+      <Fact
+        label={t('sessions.statistics.speed')}
+        value={formatSpeed({ distanceM, durationS }).text}
+      />
+      <Fact
+        label={t('sessions.statistics.pointsReached')}
+        value={t('sessions.statistics.reachedOfTotal', {
+          reachedCount: session.pointsReached,
+          totalCount: route.points.filter(isPathPoint).length,
+        })}
+      />
+      <Fact
+        label={t('sessions.detail.status')}
+        value={t(
+          session.status === 'transferred'
+            ? 'sessions.detail.transferred'
+            : 'sessions.detail.saved',
+        )}
+      />
+    </TitledCard>
+  );
+}
+
+function Fact({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactElement {
+  return (
+    <TableRow label={`${label} ${value}`}>
+      <TableLabel>{label}</TableLabel>
+      <TableValue style={styles.value}>{value}</TableValue>
+    </TableRow>
+  );
+}
+
+/** Includes the date when the session ended on a later day than it started. */
+function formatEndTime(session: Session): string {
+  const endTime = getEndTime(session);
+  const time = formatLocalTime(endTime, 'time');
+  return countCalendarDays(getStartTime(session), endTime) === 0
+    ? time
+    : joinDetails(formatLocalTime(endTime, 'shortWeekday'), time);
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '75%' },
+});
