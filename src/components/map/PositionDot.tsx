@@ -10,11 +10,16 @@ import { CENTER_ANCHOR, zIndexes } from './mapConstants';
 interface PositionDotProps {
   position: LatLng;
   color: string;
+  accessibilityLabel?: string;
+  /** A pressable dot is drawn beneath the pins, so that it does not take their gestures. */
+  onPress?: () => void;
 }
 
 export function PositionDot({
   position,
   color,
+  accessibilityLabel,
+  onPress,
 }: PositionDotProps): ReactElement {
   const { Marker } = useRuntime().mapRenderer;
   const borderColor = useTheme().colors.routeCasing;
@@ -22,7 +27,9 @@ export function PositionDot({
     <Marker
       position={position}
       anchor={CENTER_ANCHOR}
-      zIndex={zIndexes.positionDot}
+      zIndex={onPress ? zIndexes.pressableDot : zIndexes.positionDot}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
       appearanceKey={`${color} ${borderColor}`}
     >
       <View style={styles.container}>

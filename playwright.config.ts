@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/findChromium';
+
+const HOST = '127.0.0.1';
+const port = Number(process.env.PREVIEW_PORT ?? 5300);
+// Each port has its own directories, so that two runs in one checkout do not interfere.
+const viteOptions = `--outDir ../build/preview-${port} --logLevel error`;
+
+export default defineConfig({
+  outputDir: `test-results/${port}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://${HOST}:${port}`,
+    viewport: { width: 1280, height: 1000 },
+    locale: 'en-GB',
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: {
+    command: `vite build ${viteOptions} --emptyOutDir && vite preview ${viteOptions} --host ${HOST} --port ${port} --strictPort`,
+    url: `http://${HOST}:${port}`,
+    timeout: 180_000,
+  },
+});
