@@ -2,7 +2,7 @@ import { computeDistanceM, computeLineLengthM } from '../geometry/distance';
 import { computeRouteDistanceM } from '../routes/routePath';
 import type { DraftPoint, RouteGeometry } from '../routes/types';
 import { simplifyPath } from './simplifyPath';
-import { countRouteParts, splitRoute, type RoutePart } from './splitRoute';
+import { countRouteParts, splitRoute } from './splitRoute';
 import type {
   LinePoint,
   PointContent,
@@ -28,7 +28,7 @@ export function convertRouteSource(
   }
   if (source.type === 'checkpoints') {
     return {
-      routes: buildRoutes({ path: source.points, markers: [] }, createId),
+      routes: buildRoutes(source.points, [], createId),
       tags: [],
       sourceLengthM: computeLineLengthM(source.points),
       simplification: null,
@@ -54,7 +54,7 @@ function convertLine(
   const { points, toleranceM } = simplifyToFit(line.points, markers.length);
   const sourcePointCount = line.points.length;
   return {
-    routes: buildRoutes({ path: points.map(buildWaypoint), markers }, createId),
+    routes: buildRoutes(points.map(buildWaypoint), markers, createId),
     tags: [],
     sourceLengthM: line.lengthM,
     simplification:
@@ -102,19 +102,29 @@ function buildWaypoint({ lat, lng, elevationM }: LinePoint): PointContent {
   return { kind: 'waypoint', lat, lng, elevationM, emoji: null, label: null };
 }
 
-function buildRoutes(whole: RoutePart, createId: CreateId): RouteGeometry[] {
-  const parts = splitRoute(whole);
+function buildRoutes(
+  wholePath: PointContent[],
+  allMarkers: PointContent[],
+  createId: CreateId,
+): RouteGeometry[] {
+  const parts = splitRoute(
+    {
+      path: assignIds(wholePath, createId),
+      markers: assignIds(allMarkers, createId),
+    },
+    createId,
+  );
   return parts.map(({ path, markers }) => {
     const loop =
       parts.length === 1 &&
       path.length > 2 &&
       computeEndGapM(path) <= MAX_LOOP_GAP_M;
     const pathPoints = loop ? buildLoopPath(path) : buildOpenPath(path);
-    return { points: assignIds([...pathPoints, ...markers], createId), loop };
+    return { points: [...pathPoints, ...markers], loop };
   });
 }
 
-function buildOpenPath(path: PointContent[]): PointContent[] {
+function buildOpenPath(path: DraftPoint[]): DraftPoint[] {
   return [
     { ...path[0], kind: 'checkpoint' },
     ...path.slice(1, -1),
@@ -123,7 +133,7 @@ function buildOpenPath(path: PointContent[]): PointContent[] {
 }
 
 /** Both ends of a loop are its first point, so a last point that repeats it is removed. */
-function buildLoopPath(path: PointContent[]): PointContent[] {
+function buildLoopPath(path: DraftPoint[]): DraftPoint[] {
   const isStartRepeated = computeEndGapM(path) <= MIN_TOLERANCE_M;
   return [
     { ...path[0], kind: 'checkpoint' },
@@ -131,7 +141,7 @@ function buildLoopPath(path: PointContent[]): PointContent[] {
   ];
 }
 
-function computeEndGapM(path: PointContent[]): number {
+function computeEndGapM(path: DraftPoint[]): number {
   return computeDistanceM(path[0], path[path.length - 1]);
 }
 

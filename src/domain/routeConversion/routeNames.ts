@@ -24,10 +24,12 @@ export function buildRouteDrafts(
   return routes.map((route, index) => {
     const numberText = String(index + 1).padStart(countText.length, '0');
     const suffix = routes.length > 1 ? ` (${numberText}/${countText})` : '';
-    const stem = truncateText(
-      name.trim(),
-      MAX_ROUTE_NAME_LENGTH - suffix.length,
-    );
-    return { ...route, tags, name: stem.trimEnd() + suffix };
+    return { ...route, tags, name: appendNameSuffix(name, suffix) };
   });
+}
+
+/** Shortens `name` as far as the length limit requires. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  const stem = truncateText(name.trim(), MAX_ROUTE_NAME_LENGTH - suffix.length);
+  return stem.trimEnd() + suffix;
 }

@@ -2,10 +2,9 @@ import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { FileSystem } from '../../services/FileSystem';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-const CHUNK_BYTE_COUNT = 256 * 1024;
+const CHUNK_BYTE_COUNT = 128 * 1024;
 
-export type TextFileErrorReason =
-  'tooLarge' | 'notUtf8' | 'truncated' | 'aborted';
+export type TextFileErrorReason = 'tooLarge' | 'notUtf8' | 'truncated';
 
 export class TextFileError extends Error {
   override readonly name = 'TextFileError';
@@ -51,7 +50,7 @@ export async function readTextChunks(
     }
     const bytes = await fileSystem.readBytes(uri, offset, CHUNK_BYTE_COUNT);
     if (signal?.aborted) {
-      throw new TextFileError('aborted', `aborted at byte offset ${offset}`);
+      throw new Error(`signal aborted the read at byte offset ${offset}`);
     }
     await onText(decodeChunk(decoder, bytes));
     onProgress?.((offset + bytes.length) / byteCount);

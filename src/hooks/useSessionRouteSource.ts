@@ -1,0 +1,43 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../context/RuntimeContext';
+import { findSession } from '../database/phone/sessionRepository';
+import { buildSessionRouteSource } from '../domain/routeConversion/sessionRouteSource';
+import type { RouteSource } from '../domain/routeConversion/types';
+import type { LocalTime } from '../domain/units/localTime';
+import { readRecordedSession } from '../lib/gpx/readRecordedSession';
+import type { SqlExecutor } from '../services/SqlConnection';
+
+interface SessionRouteSource {
+  source: RouteSource;
+  routeName: string;
+  startTime: LocalTime;
+}
+
+/** The data is null when the session does not exist or its track has no line. */
+export function useSessionRouteSource(
+  sessionId: string,
+): UseQueryResult<SessionRouteSource | null> {
+  const { database } = useRuntime();
+  return useQuery({
+    queryKey: ['sessionRouteSource', sessionId],
+    queryFn: () => findSessionRouteSource(database, sessionId),
+    staleTime: 'static',
+  });
+}
+
+async function findSessionRouteSource(
+  executor: SqlExecutor,
+  sessionId: string,
+): Promise<SessionRouteSource | null> {
+  const session = await findSession(executor, sessionId);
+  if (session === null) {
+    return null;
+  }
+  const recordedSession = await readRecordedSession(executor, session);
+  const source = buildSessionRouteSource(recordedSession);
+  const startTime = {
+    timestamp: session.startAt,
+    utcOffsetMinutes: session.utcOffsetMinutes,
+  };
+  return source && { source, routeName: recordedSession.route.name, startTime };
+}
