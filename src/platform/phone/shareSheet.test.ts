@@ -1,0 +1,29 @@
+import { NativeModules } from 'react-native';
+import type * as Adapter from './shareSheet';
+
+const open = jest.fn();
+NativeModules.RNShare = { open, getConstants: () => ({}) };
+// The library reads its native module while it loads.
+const { shareSheet } = jest.requireActual<typeof Adapter>('./shareSheet');
+
+const FILE = {
+  uri: 'file:///cache/Ridge.gpx',
+  mimeType: 'application/gpx+xml',
+};
+
+it('shares the file with its media type', async () => {
+  open.mockResolvedValue({ success: true, message: 'OK' });
+
+  const result = await shareSheet.shareFile(FILE);
+
+  expect(result).toBe('shared');
+  expect(open).toHaveBeenLastCalledWith(
+    expect.objectContaining({ urls: [FILE.uri], type: FILE.mimeType }),
+  );
+});
+
+it('resolves when the user dismisses the sheet', async () => {
+  open.mockResolvedValue({ success: false, message: 'CANCELED' });
+
+  expect(await shareSheet.shareFile(FILE)).toBe('cancelled');
+});
