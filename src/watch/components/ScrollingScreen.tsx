@@ -1,0 +1,39 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useFaceStyles, type Face } from '../hooks/useFace';
+import { useRotaryOffset } from '../hooks/useRotaryOffset';
+
+/** Centers `children` in the face, and scrolls by touch or crown when they do not fit. */
+export function ScrollingScreen({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const styles = useFaceStyles(createStyles);
+  const scrollView = useRef<ScrollView>(null);
+  const rotaryProps = useRotaryOffset(offset =>
+    scrollView.current?.scrollTo({ y: offset, animated: false }),
+  );
+  return (
+    <ScrollView
+      ref={scrollView}
+      contentContainerStyle={styles.content}
+      showsVerticalScrollIndicator={false}
+      {...rotaryProps}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const createStyles = ({ scaleSize }: Face) =>
+  StyleSheet.create({
+    content: {
+      alignItems: 'center',
+      flexGrow: 1,
+      gap: scaleSize(5),
+      justifyContent: 'center',
+      paddingHorizontal: scaleSize(12),
+      paddingVertical: scaleSize(24),
+    },
+  });

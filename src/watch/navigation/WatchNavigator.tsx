@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { LoadingState } from '../../components/common/LoadingState';
+import { readSettings } from '../../database/settingsRepository';
+import type { SessionSnapshot } from '../../domain/recording/sessionSnapshot';
+import type { DistanceUnit } from '../../domain/units/distance';
+import { UnitContext } from '../../i18n/useQuantityFormatter';
+import type { SqlExecutor } from '../../services/SqlConnection';
+import { useIsAmbient } from '../hooks/useIsAmbient';
+import { useSessionSnapshot } from '../hooks/useSessionSnapshot';
+import { useStoredValue } from '../hooks/useStoredValue';
+import { useWatchRuntime } from '../hooks/useWatchRuntime';
+import { selectSessionScreen } from '../presentation/watchScreen';
+import { MessageScreen } from '../screens/MessageScreen';
+import { NavigateScreen } from '../screens/NavigateScreen';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { RoutePickerScreen } from '../screens/RoutePickerScreen';
+import { SummaryScreen } from '../screens/SummaryScreen';
+
+/** The screen follows from the recorder's state, so a new activity opens where the session is. */
+export function WatchNavigator(): ReactElement {
+  const snapshot = useSessionSnapshot();
+  const isAmbient = useIsAmbient();
+  const unit = useStoredValue(readUnit);
+
+  if (unit === undefined) {
+    return <LoadingState />;
+  }
+  return (
+    <UnitContext value={unit}>
+      {snapshot && selectSessionScreen(snapshot) === 'navigate' ? (
+        <NavigateScreen snapshot={snapshot} isAmbient={isAmbient} />
+      ) : (
+        <View style={[styles.screen, isAmbient && styles.dimmed]}>
+          {snapshot ? (
+            <StoppedSessionScreen snapshot={snapshot} />
+          ) : (
+            <IdleScreen />
+          )}
+        </View>
+      )}
+    </UnitContext>
+  );
+}
+
+function StoppedSessionScreen({
+  snapshot,
+}: {
+  snapshot: SessionSnapshot;
+}): ReactElement {
+  return selectSessionScreen(snapshot) === 'recovery' ? (
+    <RecoveryScreen snapshot={snapshot} />
+  ) : (
+    <SummaryScreen snapshot={snapshot} />
+  );
+}
+
+/** A sync notice waits until no session is open. */
+function IdleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { syncNoticeStore } = useWatchRuntime();
+  const noticeType = useStore(syncNoticeStore, state => state.notice?.type);
+
+  return noticeType === 'updateRequired' || noticeType === 'storageFull' ? (
+    <MessageScreen
+      messageName={noticeType}
+      actionLabel={t('watch.ok')}
+      onAction={() => syncNoticeStore.setState({ notice: null })}
+    />
+  ) : (
+    <RoutePickerScreen />
+  );
+}
+
+async function readUnit(executor: SqlExecutor): Promise<DistanceUnit> {
+  return (await readSettings(executor)).unit;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  dimmed: { opacity: 0.4 },
+});

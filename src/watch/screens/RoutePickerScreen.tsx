@@ -1,0 +1,76 @@
+import RouteIcon from 'lucide-react-native/icons/route';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/common/Icon';
+import { LoadingState } from '../../components/common/LoadingState';
+import { listWatchRouteSummaries } from '../../database/watch/watchRouteRepository';
+import { countWaitingSessions } from '../../database/watch/watchSessionRepository';
+import { CurvedList } from '../components/CurvedList';
+import { Pill } from '../components/Pill';
+import { RouteRow } from '../components/RouteRow';
+import { ScrollingScreen } from '../components/ScrollingScreen';
+import { WatchText } from '../components/WatchText';
+import { useFace } from '../hooks/useFace';
+import { useStoredValue } from '../hooks/useStoredValue';
+import { StartScreen } from './StartScreen';
+
+export function RoutePickerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { scaleSize } = useFace();
+  const routes = useStoredValue(listWatchRouteSummaries);
+  const waitingCount = useStoredValue(countWaitingSessions) ?? 0;
+  const [selectedRouteId, setSelectedRouteId] = useState<string | null>(null);
+
+  if (routes === undefined) {
+    return <LoadingState />;
+  }
+  const selectedRoute = routes.find(route => route.id === selectedRouteId);
+  if (selectedRoute) {
+    return (
+      <StartScreen
+        route={selectedRoute}
+        onBack={() => setSelectedRouteId(null)}
+      />
+    );
+  }
+
+  const waitingNotice = waitingCount > 0 && (
+    <Pill
+      tone="warning"
+      icon={Smartphone}
+      label={t('watch.picker.waitingCount', { count: waitingCount })}
+    />
+  );
+  if (routes.length === 0) {
+    return (
+      <ScrollingScreen>
+        <Icon icon={RouteIcon} color="primary" size={scaleSize(42)} />
+        <WatchText
+          variant="heading"
+          style={{ marginVertical: scaleSize(5), maxWidth: scaleSize(156) }}
+        >
+          {t('watch.picker.empty')}
+        </WatchText>
+        {waitingNotice}
+      </ScrollingScreen>
+    );
+  }
+  return (
+    <CurvedList
+      items={routes}
+      getItemKey={route => route.id}
+      renderRow={route => (
+        <RouteRow route={route} onPress={() => setSelectedRouteId(route.id)} />
+      )}
+      header={
+        <>
+          <WatchText variant="title" role="heading">
+            {t('watch.picker.title')}
+          </WatchText>
+          {waitingNotice}
+        </>
+      }
+    />
+  );
+}
