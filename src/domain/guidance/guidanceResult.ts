@@ -1,5 +1,5 @@
 import type { Session } from '../sessions/types';
-import type { GuidanceState } from './guidanceState';
+import { selectFurthestAttempt, type GuidanceState } from './guidanceState';
 import { computeRouteTimeS, isTimedFromStart } from './routeTiming';
 import type { GuidancePlan } from './types';
 
@@ -11,10 +11,14 @@ export type GuidanceResult = Pick<
 /** The session's route figures if it ended now. */
 export function selectGuidanceResult(
   plan: GuidancePlan,
-  { attempt }: GuidanceState,
+  state: GuidanceState,
 ): GuidanceResult {
+  const attempt = selectFurthestAttempt(state);
   const partialResult: GuidanceResult = {
-    pointsReached: Math.min(attempt?.nextPointIndex ?? 0, plan.pathPointCount),
+    pointsReached: Math.min(
+      attempt?.reachedPointCount ?? 0,
+      plan.pathPointCount,
+    ),
     routeDurationS: null,
     checkpointSplits: attempt?.timing.checkpointSplits ?? [],
     progressProfile: [],

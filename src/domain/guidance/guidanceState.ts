@@ -14,6 +14,8 @@ export interface GuidanceState {
   deviation: Deviation | null;
   /** Null until the path is joined. */
   attempt: Attempt | null;
+  /** The furthest attempt that began at the start and was ended by a restart of guidance. */
+  abandonedAttempt: Attempt | null;
 }
 
 export const INITIAL_GUIDANCE_STATE: GuidanceState = {
@@ -21,6 +23,7 @@ export const INITIAL_GUIDANCE_STATE: GuidanceState = {
   tracking: INITIAL_PROGRESS_TRACKING,
   deviation: null,
   attempt: null,
+  abandonedAttempt: null,
 };
 
 export function isFinished({ attempt }: GuidanceState): boolean {
@@ -29,4 +32,15 @@ export function isFinished({ attempt }: GuidanceState): boolean {
 
 export function isOffRoute({ deviation }: GuidanceState): boolean {
   return deviation !== null && deviation.isOffRoute;
+}
+
+/** The attempt that reached the most points, so that turning home early keeps its splits. */
+export function selectFurthestAttempt({
+  attempt,
+  abandonedAttempt,
+}: GuidanceState): Attempt | null {
+  const abandonedPointCount = abandonedAttempt?.reachedPointCount ?? 0;
+  return abandonedPointCount > (attempt?.reachedPointCount ?? 0)
+    ? abandonedAttempt
+    : attempt;
 }

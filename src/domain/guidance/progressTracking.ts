@@ -1,6 +1,9 @@
-import { computeCourseAlignment, type Movement } from './movement';
-import type { PathProjection } from './pathProjection';
-import { findRejoinCandidate, type RejoinCandidate } from './rejoinCandidate';
+import type { Movement } from './movement';
+import {
+  findRejoinCandidate,
+  isCourseFitting,
+  type RejoinCandidate,
+} from './rejoinCandidate';
 import {
   MAX_PROGRESS_JUMP_M,
   ON_ROUTE_DISTANCE_M,
@@ -11,6 +14,9 @@ import { findWindowMatch } from './windowMatch';
 
 const CONFIRMATION_FIX_COUNT = 3;
 const CONFIRMATION_DISTANCE_M = 25;
+
+/** A course within about 25° of the path. At a larger angle the athlete is crossing it. */
+const PARALLEL_ALIGNMENT = 0.9;
 
 /** The path is not first joined in its last meters, where it would finish at once. */
 const END_ZONE_LENGTH_M = 50;
@@ -85,7 +91,8 @@ function isJoinConfirmed(
     return false;
   }
   const isFollowed =
-    Math.abs(candidate.followedDistanceM) >= CONFIRMATION_DISTANCE_M;
+    Math.abs(candidate.followedDistanceM) >= CONFIRMATION_DISTANCE_M &&
+    Math.abs(candidate.courseAlignment) >= PARALLEL_ALIGNMENT;
   if (tracking.status === 'notJoined') {
     return (
       (isFollowed || movement.courseDeg === null) &&
@@ -96,7 +103,7 @@ function isJoinConfirmed(
   const detourDistanceM =
     movement.fix.recordedDistanceM - tracking.matchRecordedDistanceM;
   const isExpected =
-    candidate.fitsCourse &&
+    isCourseFitting(candidate.courseAlignment) &&
     jumpDistanceM > 0 &&
     (jumpDistanceM <= detourDistanceM + MAX_PROGRESS_JUMP_M ||
       isNearCheckpoint(plan, candidate.pathDistanceM));
@@ -135,7 +142,7 @@ function trackBackwardMovement(
   const backwardDistanceM = extremeDistanceM - progressDistanceM;
   const candidate = findRejoinCandidate(
     plan,
-    progressDistanceM,
+    extremeDistanceM,
     tracking.candidate,
     movement,
   );
@@ -146,7 +153,11 @@ function trackBackwardMovement(
   ) {
     return startTracking(candidate.pathDistanceM, movement);
   }
-  return backwardDistanceM >= WRONG_WAY_DISTANCE_M
+  const hasLegInCourse =
+    candidate !== null &&
+    (candidate.followedDistanceM > 0 ||
+      candidate.courseAlignment >= PARALLEL_ALIGNMENT);
+  return backwardDistanceM >= WRONG_WAY_DISTANCE_M && !hasLegInCourse
     ? startTracking(progressDistanceM, movement, true)
     : { ...tracking, candidate };
 }
@@ -154,11 +165,10 @@ function trackBackwardMovement(
 function trackMatch(
   plan: GuidancePlan,
   previous: ProgressTracking,
-  match: PathProjection,
+  progressDistanceM: number,
   movement: Movement,
 ): ProgressTracking {
   const { isWrongWay, extremeDistanceM } = previous;
-  const progressDistanceM = match.pathDistanceM;
   if (
     isWrongWay &&
     progressDistanceM - extremeDistanceM >= REVERSAL_DISTANCE_M
@@ -175,8 +185,7 @@ function trackMatch(
       : Math.max(extremeDistanceM, progressDistanceM),
     candidate: isMovingBackward(previous) ? previous.candidate : null,
   };
-  return isMovingBackward(tracking) &&
-    computeCourseAlignment(movement, match) < 0
+  return isMovingBackward(tracking)
     ? trackBackwardMovement(plan, tracking, movement)
     : tracking;
 }
@@ -185,13 +194,12 @@ export function advanceTracking(
   plan: GuidancePlan,
   tracking: ProgressTracking,
   movement: Movement,
+  isOffRoute: boolean,
 ): ProgressTracking {
   const match = findWindowMatch(plan, tracking.progressDistanceM, movement);
-  const isMatched =
-    match !== null &&
-    (tracking.status === 'matched' ||
-      match.crossTrackDistanceM <= ON_ROUTE_DISTANCE_M);
-  return isMatched
-    ? trackMatch(plan, tracking, match, movement)
-    : trackWithoutMatch(plan, tracking, movement);
+  const isJoining = isOffRoute || tracking.status === 'notJoined';
+  return match === null ||
+    (isJoining && match.crossTrackDistanceM > ON_ROUTE_DISTANCE_M)
+    ? trackWithoutMatch(plan, tracking, movement)
+    : trackMatch(plan, tracking, match.pathDistanceM, movement);
 }

@@ -1,14 +1,15 @@
 import { computeDistanceM } from '../geometry/distance';
 import type { LatLng } from '../geometry/types';
+import type { Attempt, AttemptUpdate } from './attempt';
 import { findLocationIndex } from './pathLocations';
 import { PROMPT_DISTANCE_M } from './thresholds';
-import type { GuidancePlan, Turn } from './types';
+import type { GuidanceEvent, GuidancePlan, Turn } from './types';
 
 /** A marker stays current this far past it, so that one beside the start is shown too. */
 const MARKER_OVERRUN_M = 15;
 
 /** The indexes from `startIndex` up to, but not including, `endIndex`. */
-export interface IndexRange {
+interface IndexRange {
   startIndex: number;
   endIndex: number;
 }
@@ -25,7 +26,7 @@ function findGroupEndIndex(turns: readonly Turn[], turnIndex: number): number {
 }
 
 /** Returns the turns of the next group, from `nextTurnIndex` on, once its prompt is due. */
-export function findDueTurns(
+function findDueTurns(
   { turns }: GuidancePlan,
   nextTurnIndex: number,
   progressDistanceM: number,
@@ -59,4 +60,40 @@ export function findDueMarkers(
     progressDistanceM + PROMPT_DISTANCE_M,
   );
   return startIndex < endIndex ? { startIndex, endIndex } : null;
+}
+
+export function announcePrompts(
+  plan: GuidancePlan,
+  previous: Attempt,
+  progressDistanceM: number,
+  position: LatLng,
+): AttemptUpdate {
+  const { nextTurnIndex, nextMarkerIndex } = previous;
+  const events: GuidanceEvent[] = [];
+  let attempt = previous;
+
+  const dueTurns = findDueTurns(
+    plan,
+    nextTurnIndex,
+    progressDistanceM,
+    position,
+  );
+  if (dueTurns !== null) {
+    const { startIndex, endIndex } = dueTurns;
+    events.push({
+      type: 'turn',
+      turns: plan.turns.slice(startIndex, endIndex),
+    });
+    attempt = { ...attempt, nextTurnIndex: endIndex };
+  }
+
+  const dueMarkers = findDueMarkers(plan, nextMarkerIndex, progressDistanceM);
+  if (dueMarkers !== null) {
+    const { startIndex, endIndex } = dueMarkers;
+    for (const { point } of plan.markerPasses.slice(startIndex, endIndex)) {
+      events.push({ type: 'marker', point });
+    }
+    attempt = { ...attempt, nextMarkerIndex: endIndex };
+  }
+  return { attempt, events };
 }

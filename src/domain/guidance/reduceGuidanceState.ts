@@ -1,13 +1,16 @@
 import { computeDistanceM } from '../geometry/distance';
 import {
-  announcePrompts,
-  hasArrivedAtStart,
-  reachPoints,
   rewindAttempt,
   startAttempt,
   type Attempt,
+  type AttemptUpdate,
 } from './attempt';
-import { isFinished, isOffRoute, type GuidanceState } from './guidanceState';
+import {
+  isFinished,
+  isOffRoute,
+  selectFurthestAttempt,
+  type GuidanceState,
+} from './guidanceState';
 import { advanceMovement, type Movement } from './movement';
 import { advanceDeviation } from './offRoute';
 import {
@@ -16,8 +19,15 @@ import {
   startTracking,
   type ProgressTracking,
 } from './progressTracking';
+import { announcePrompts } from './prompts';
+import { reachPoints } from './reachedPoints';
 import { advanceTiming, createProgressSample } from './routeTiming';
-import { MAX_PROGRESS_JUMP_M, REACH_RADIUS_M } from './thresholds';
+import { hasArrivedAtStart } from './startArrival';
+import {
+  MAX_PROGRESS_JUMP_M,
+  REACH_RADIUS_M,
+  START_ZONE_LENGTH_M,
+} from './thresholds';
 import type { GuidanceEvent, GuidanceFix, GuidancePlan } from './types';
 
 export interface GuidanceStep {
@@ -41,6 +51,7 @@ function guideToSinglePoint(
       recordedDistanceM: 0,
     }),
     nextPointIndex: path.length,
+    reachedPointCount: path.length,
     finishTimeS: movement.fix.movingTimeS,
   };
   return {
@@ -72,25 +83,19 @@ function moveAttempt(
     : attempt;
 }
 
-function guideOnPath(
+function advanceAttempt(
   plan: GuidancePlan,
   attempt: Attempt,
   tracking: ProgressTracking,
   movement: Movement,
-): GuidanceStep {
-  const state = { movement, tracking, deviation: null, attempt };
+): AttemptUpdate {
   if (tracking.isWrongWay) {
-    return { state, events: [] };
+    return { attempt, events: [] };
   }
   const { progressDistanceM } = tracking;
   const reached = reachPoints(plan, attempt, progressDistanceM, movement);
-  state.attempt = reached.attempt;
-  if (isFinished(state)) {
-    state.tracking = startTracking(plan.lengthM, movement);
-    return { state, events: reached.events };
-  }
-  if (isMovingBackward(tracking)) {
-    return { state, events: reached.events };
+  if (reached.attempt.finishTimeS !== null || isMovingBackward(tracking)) {
+    return reached;
   }
   const announced = announcePrompts(
     plan,
@@ -98,8 +103,33 @@ function guideOnPath(
     progressDistanceM,
     movement.fix,
   );
-  state.attempt = announced.attempt;
-  return { state, events: [...reached.events, ...announced.events] };
+  return {
+    attempt: announced.attempt,
+    events: [...reached.events, ...announced.events],
+  };
+}
+
+function restartGuidance(
+  plan: GuidancePlan,
+  state: GuidanceState,
+  { join }: Attempt,
+  movement: Movement,
+): GuidanceStep {
+  const abandonedAttempt =
+    join.progressDistanceM < START_ZONE_LENGTH_M
+      ? selectFurthestAttempt(state)
+      : state.abandonedAttempt;
+  const tracking = startTracking(0, movement);
+  const { attempt, events } = advanceAttempt(
+    plan,
+    startAttempt(createProgressSample(0, movement.fix)),
+    tracking,
+    movement,
+  );
+  return {
+    state: { movement, tracking, deviation: null, attempt, abandonedAttempt },
+    events,
+  };
 }
 
 function guideAlongPath(
@@ -107,7 +137,12 @@ function guideAlongPath(
   state: GuidanceState,
   movement: Movement,
 ): GuidanceStep {
-  const tracking = advanceTracking(plan, state.tracking, movement);
+  const tracking = advanceTracking(
+    plan,
+    state.tracking,
+    movement,
+    isOffRoute(state),
+  );
   if (tracking.status !== 'matched') {
     const deviation =
       tracking.status === 'notJoined'
@@ -115,12 +150,31 @@ function guideAlongPath(
         : advanceDeviation(plan, state.deviation, movement);
     return { state: { ...state, movement, tracking, deviation }, events: [] };
   }
-  const attempt = moveAttempt(plan, state, tracking, movement.fix);
-  if (hasArrivedAtStart(plan, attempt, tracking.progressDistanceM, movement)) {
-    const newAttempt = startAttempt(createProgressSample(0, movement.fix));
-    return guideOnPath(plan, newAttempt, startTracking(0, movement), movement);
+  const movedAttempt = moveAttempt(plan, state, tracking, movement.fix);
+  if (
+    hasArrivedAtStart(plan, movedAttempt, tracking.progressDistanceM, movement)
+  ) {
+    return restartGuidance(plan, state, movedAttempt, movement);
   }
-  return guideOnPath(plan, attempt, tracking, movement);
+  const { attempt, events } = advanceAttempt(
+    plan,
+    movedAttempt,
+    tracking,
+    movement,
+  );
+  return {
+    state: {
+      movement,
+      tracking:
+        attempt.finishTimeS === null
+          ? tracking
+          : startTracking(plan.lengthM, movement),
+      deviation: null,
+      attempt,
+      abandonedAttempt: state.abandonedAttempt,
+    },
+    events,
+  };
 }
 
 function listWarningEvents(

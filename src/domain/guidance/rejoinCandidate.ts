@@ -18,7 +18,11 @@ export interface RejoinCandidate extends PathLocation {
   /** Path distance covered since the candidate's first fix. Negative against the path. */
   followedDistanceM: number;
   fixCount: number;
-  fitsCourse: boolean;
+  courseAlignment: number;
+}
+
+export function isCourseFitting(courseAlignment: number): boolean {
+  return courseAlignment > OPPOSING_ALIGNMENT;
 }
 
 /** Searches the whole path, preferring the nearest match ahead with a fitting course. */
@@ -33,13 +37,11 @@ export function findRejoinCandidate(
     movement.fix,
     ON_ROUTE_DISTANCE_M,
   );
-  const fittingProjections = projections.filter(
-    projection =>
-      computeCourseAlignment(movement, projection) > OPPOSING_ALIGNMENT,
+  const fittingProjections = projections.filter(projection =>
+    isCourseFitting(computeCourseAlignment(movement, projection)),
   );
-  const fitsCourse = fittingProjections.length > 0;
   const match = findBestProjection(
-    fitsCourse ? fittingProjections : projections,
+    fittingProjections.length > 0 ? fittingProjections : projections,
     ({ pathDistanceM, crossTrackDistanceM }) => {
       const jumpDistanceM = pathDistanceM - progressDistanceM;
       const weight = jumpDistanceM < 0 ? BEHIND_WEIGHT : AHEAD_WEIGHT;
@@ -51,18 +53,24 @@ export function findRejoinCandidate(
   }
 
   const { pathDistanceM } = match;
+  const courseAlignment = computeCourseAlignment(movement, match);
   const maxAdvanceM = CONTINUITY_DISTANCE_M + movement.stepDistanceM;
   if (
     previous === null ||
     Math.abs(pathDistanceM - previous.pathDistanceM) > maxAdvanceM
   ) {
-    return { pathDistanceM, followedDistanceM: 0, fixCount: 1, fitsCourse };
+    return {
+      pathDistanceM,
+      followedDistanceM: 0,
+      fixCount: 1,
+      courseAlignment,
+    };
   }
   return {
     pathDistanceM,
     followedDistanceM:
       previous.followedDistanceM + pathDistanceM - previous.pathDistanceM,
     fixCount: previous.fixCount + 1,
-    fitsCourse,
+    courseAlignment,
   };
 }

@@ -60,10 +60,7 @@ export function isTimedFromStart(timing: RouteTiming): boolean {
   return timing.lowestDistanceM < START_ZONE_LENGTH_M && !timing.hasSkipped;
 }
 
-export function isPathSkipped(
-  from: ProgressSample,
-  to: ProgressSample,
-): boolean {
+function isPathSkipped(from: ProgressSample, to: ProgressSample): boolean {
   const jumpDistanceM = to.progressDistanceM - from.progressDistanceM;
   const recordedDistanceM = to.recordedDistanceM - from.recordedDistanceM;
   return jumpDistanceM > recordedDistanceM + MAX_PROGRESS_JUMP_M;

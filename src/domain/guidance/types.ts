@@ -40,7 +40,7 @@ export interface GuidancePlan {
   checkpointCount: number;
   endsNearStart: boolean;
   turns: Turn[];
-  /** One entry for each time that the path passes a marker. */
+  /** One entry for each time that the path passes a marker within 100 m. */
   markerPasses: PlannedPoint[];
   /** The numbered checkpoints, all markers and the finish. */
   listedPoints: PlannedPoint[];
