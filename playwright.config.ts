@@ -27,7 +27,8 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
-      use: { deviceScaleFactor: 2 },
+      // Chromium applies `text-size-adjust`, and so the `text` option, only in mobile emulation.
+      use: { deviceScaleFactor: 2, isMobile: true },
     },
   ],
   webServer: {

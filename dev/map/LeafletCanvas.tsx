@@ -29,6 +29,7 @@ const MAP_OPTIONS: L.MapOptions = {
   fadeAnimation: false,
   keyboard: false,
   maxZoom: 20,
+  minZoom: 0,
   preferCanvas: true,
   // Leaflet ignores a camera move that arrives during a zoom animation.
   zoomAnimation: false,

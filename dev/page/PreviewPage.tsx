@@ -10,6 +10,7 @@ import { DataControls, PhoneControls, WatchControls } from './DeviceControls';
 import { HapticsList } from './HapticsList';
 import { PhoneFrame } from './PhoneFrame';
 import { useEscapeAsBack } from './useEscapeAsBack';
+import { WatchFrame } from './WatchFrame';
 
 interface PreviewPageProps {
   devices: Devices;
@@ -51,14 +52,13 @@ export function PreviewPage({
         <App key={phoneLaunchCount} services={phone} />
       </PhoneFrame>
       <div className="column">
-        <div className="watch">
-          <section
-            aria-label="Watch"
-            style={{ width: options.watch, height: options.watch }}
-          >
-            {watchHost && <WatchApp host={watchHost} />}
-          </section>
-        </div>
+        <WatchFrame
+          size={options.watch}
+          onSwipeBack={() => watch.backButton.pressBack()}
+        >
+          {watchHost && <WatchApp host={watchHost} />}
+        </WatchFrame>
+        <p className="hint">Scroll for more pages. Swipe right to go back.</p>
         <HapticsList watch={watch} />
       </div>
       <section aria-label="Controls" className="column">

@@ -54,6 +54,12 @@ main {
   text-align: center;
 }
 
+.hint {
+  margin: 0;
+  color: var(--muted-text);
+  text-align: center;
+}
+
 .column {
   display: grid;
   gap: 12px;
@@ -94,13 +100,19 @@ main {
 .watch {
   display: grid;
   place-items: center;
-  height: 421px;
+  height: 391px;
   background: linear-gradient(transparent, #008b8b 18% 82%, transparent)
     center / 124px 100% no-repeat;
 
   section {
     border-radius: 50%;
     background: #000000;
+    user-select: none;
+  }
+
+  /* Leaves a horizontal swipe to the page's script. */
+  * {
+    touch-action: pan-y;
   }
 }
 

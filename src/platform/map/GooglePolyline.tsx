@@ -1,0 +1,28 @@
+import { useMemo, type ReactElement } from 'react';
+import { Polyline } from 'react-native-maps';
+import type { MapPolylineProps } from '../../services/MapRenderer';
+import { toCoordinate } from './coordinates';
+
+export function GooglePolyline({
+  positions,
+  color,
+  width,
+  zIndex,
+}: MapPolylineProps): ReactElement | null {
+  const coordinates = useMemo(() => positions.map(toCoordinate), [positions]);
+  // On iOS, an empty `coordinates` leaves the previous line drawn.
+  if (coordinates.length < 2) {
+    return null;
+  }
+  return (
+    <Polyline
+      coordinates={coordinates}
+      strokeColor={color}
+      strokeWidth={width}
+      lineCap="round"
+      lineJoin="round"
+      tappable={false}
+      zIndex={zIndex}
+    />
+  );
+}
