@@ -7,6 +7,8 @@ export interface SettingsState {
   settings: Settings;
   /** Rejects, and changes nothing, when the write fails. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
+  /** Shows settings that another use case has stored. */
+  replaceSettings: (settings: Settings) => void;
 }
 
 export function createSettingsStore(
@@ -17,5 +19,6 @@ export function createSettingsStore(
     updateSettings: async changes => {
       setState({ settings: await saveSettings(runtime, changes) });
     },
+    replaceSettings: settings => setState({ settings }),
   }));
 }

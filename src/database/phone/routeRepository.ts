@@ -38,6 +38,13 @@ export async function findWatchStatus(
   return rows.at(0)?.watchStatus ?? null;
 }
 
+export async function listRouteIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.executeSql<{ id: string }>(
+    'SELECT id FROM routes ORDER BY id',
+  );
+  return rows.map(row => row.id);
+}
+
 export async function insertRoute(
   transaction: SqlExecutor,
   route: Route,

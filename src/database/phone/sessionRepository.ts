@@ -25,14 +25,33 @@ export async function insertSession(
   transaction: SqlExecutor,
   { session, track, route }: RecordedSession,
 ): Promise<void> {
-  const { checkpointSplits, progressProfile, ...fields } = session;
   await insertRouteCopy(transaction, route);
-  await insertRow(transaction, 'sessions', {
+  await insertSessionRow(transaction, session);
+  await appendTrackPoints(transaction, session.id, track);
+}
+
+/** The caller stores the session's route copy and track. */
+export function insertSessionRow(
+  transaction: SqlExecutor,
+  { checkpointSplits, progressProfile, ...fields }: Session,
+): Promise<void> {
+  return insertRow(transaction, 'sessions', {
     ...fields,
     checkpointSplitsJson: JSON.stringify(checkpointSplits),
     progressProfileJson: JSON.stringify(progressProfile),
   });
-  await appendTrackPoints(transaction, session.id, track);
+}
+
+/** Sessions on the same version of the route are adjacent. */
+export async function listSessionIds(
+  executor: SqlExecutor,
+  routeId: string,
+): Promise<string[]> {
+  const rows = await executor.executeSql<{ id: string }>(
+    'SELECT id FROM sessions WHERE routeId = ? ORDER BY routeVersion, rowid',
+    [routeId],
+  );
+  return rows.map(row => row.id);
 }
 
 export async function findSession(

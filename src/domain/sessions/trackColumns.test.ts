@@ -25,6 +25,7 @@ it('codes a value against the previous non-null value', () => {
 
 it.each([
   ['columns of different lengths', { hr: [150] }],
+  ['a column that is not an array', { latE7: null }],
   ['a latitude that sums to more than 90°', { latE7: [89e7, 2e7] }],
 ])('rejects %s', (_, overrides) => {
   const columns = { ...encodeTrack(createTrack(session, 2)), ...overrides };

@@ -3,8 +3,15 @@ import type { TrackColumns } from './trackColumns';
 
 const MAX_EPOCH_MS = Date.UTC(9999, 0);
 
-const columnSchema = z.array(z.int());
-const nullableColumnSchema = z.array(z.int().nullable());
+// Parsing each element with zod takes half a second for a 10-hour track without a JIT.
+const columnSchema = z.custom<number[]>(
+  column => Array.isArray(column) && column.every(Number.isSafeInteger),
+);
+const nullableColumnSchema = z.custom<(number | null)[]>(
+  column =>
+    Array.isArray(column) &&
+    column.every(delta => delta === null || Number.isSafeInteger(delta)),
+);
 
 export const trackColumnsSchema: z.ZodType<TrackColumns> = z
   .object({
