@@ -1,4 +1,8 @@
-import { joinChunks, parseChunk } from '../../domain/sync/chunks';
+import {
+  getTransferId,
+  joinChunks,
+  parseChunk,
+} from '../../domain/sync/chunks';
 import { decodeMessage } from '../../domain/sync/messageCodec';
 import type { WatchMessage } from '../../domain/sync/messages';
 import { groupChunks, type InboxChunk } from '../../domain/sync/transfers';
@@ -8,11 +12,13 @@ import type { MessageHandler } from '../../services/WatchLink';
 import { createSerialTask } from './createSerialTask';
 
 /**
- * Turns the transport's inbox into messages. The inbox on disk is its only state, so a transfer
- * continues after a restart.
+ * Turns the transport's inbox into messages. Chunks stay on disk until their message is stored,
+ * so a transfer continues after a restart.
  */
 export class ChunkInbox {
   private handler: MessageHandler | null = null;
+  /** Each new chunk retries these, and decoding a long session takes most of a second. */
+  private readonly unstoredMessagesById = new Map<string, WatchMessage>();
   private readonly requestDrain: () => void;
 
   constructor(
@@ -38,10 +44,19 @@ export class ChunkInbox {
     );
     await this.removeChunks(obsoleteChunks);
     for (const chunks of completeTransfers) {
-      const message = this.decodeTransfer(chunks);
-      if (message === null || (await this.deliverMessage(message))) {
-        await this.removeChunks(chunks);
-      }
+      await this.processTransfer(chunks);
+    }
+  }
+
+  private async processTransfer(chunks: InboxChunk[]): Promise<void> {
+    const transferId = getTransferId(chunks[0]);
+    const message =
+      this.unstoredMessagesById.get(transferId) ?? this.decodeTransfer(chunks);
+    if (message === null || (await this.deliverMessage(message))) {
+      this.unstoredMessagesById.delete(transferId);
+      await this.removeChunks(chunks);
+    } else {
+      this.unstoredMessagesById.set(transferId, message);
     }
   }
 

@@ -67,6 +67,16 @@ export function queueSettingsUpdate(
   ]);
 }
 
+/** Call it before queueing the routes, because the watch ignores route messages older than a manifest. */
+export function queueRouteManifest(
+  transaction: SqlExecutor,
+  services: QueueServices,
+): Promise<void> {
+  return queueMessages(transaction, services, [
+    { type: 'route.manifest', subjectId: 'route.manifest' },
+  ]);
+}
+
 /** Queues the settings and every route that belongs on the watch. */
 export async function queueWatchContent(
   transaction: SqlExecutor,

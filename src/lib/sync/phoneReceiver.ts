@@ -10,7 +10,11 @@ import { writeLastSyncedAt } from '../../database/sync/watchSummaryRepository';
 import type { RecordedSession } from '../../domain/sessions/types';
 import { isFromWatch, type WatchMessageBody } from '../../domain/sync/messages';
 import type { SqlExecutor } from '../../services/SqlConnection';
-import { queueBestTimeUpdate, queueWatchContent } from './phoneQueue';
+import {
+  queueBestTimeUpdate,
+  queueRouteManifest,
+  queueWatchContent,
+} from './phoneQueue';
 import type { MessageReceiver, SyncNotice, SyncServices } from './types';
 
 export function createPhoneReceiver(
@@ -39,11 +43,17 @@ async function registerWatch(
   services: SyncServices,
   installationId: string,
 ): Promise<void> {
-  if (installationId !== (await readWatchInstallationId(transaction))) {
-    await writeWatchInstallationId(transaction, installationId);
-    await resetWatchRouteStatuses(transaction);
-    await queueWatchContent(transaction, services);
+  const previousId = await readWatchInstallationId(transaction);
+  if (installationId === previousId) {
+    return;
   }
+  await writeWatchInstallationId(transaction, installationId);
+  // A newly installed phone sends no manifest, because the watch may hold the only copy of a route.
+  if (previousId !== null) {
+    await queueRouteManifest(transaction, services);
+  }
+  await resetWatchRouteStatuses(transaction);
+  await queueWatchContent(transaction, services);
 }
 
 async function storeSession(

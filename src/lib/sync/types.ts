@@ -50,7 +50,7 @@ export interface ReceiveResult {
 
 /** What one device does with the messages that it receives. */
 export interface MessageReceiver<Body extends MessageBody> {
-  acceptsMessage(message: QueuedMessage): message is QueuedMessage<Body>;
+  acceptsMessage(message: QueuedMessage): message is QueuedMessage & Body;
   /** Resolves after the commit. Must be idempotent. */
   storeMessage(message: QueuedMessage<Body>): Promise<ReceiveResult>;
 }

@@ -1,11 +1,11 @@
 import { findWatchStatus } from '../../database/phone/routeRepository';
-import { queueMessages } from '../../database/sync/outboxRepository';
 import {
   markAllRoutesWaiting,
   updateRouteStatus,
 } from '../../database/sync/routeStatusRepository';
 import {
   queueRouteDelete,
+  queueRouteManifest,
   queueRouteUpsert,
   queueWatchContent,
 } from './phoneQueue';
@@ -39,10 +39,7 @@ export function removeRouteFromWatch(
 /** Sends the settings and every route, and removes from the watch the routes that the phone does not have. */
 export function resyncAllRoutes(runtime: SyncServices): Promise<void> {
   return runtime.database.runTransaction(async transaction => {
-    // The manifest comes first, because the watch ignores route messages that are older than it.
-    await queueMessages(transaction, runtime, [
-      { type: 'route.manifest', subjectId: 'route.manifest' },
-    ]);
+    await queueRouteManifest(transaction, runtime);
     await markAllRoutesWaiting(transaction);
     await queueWatchContent(transaction, runtime);
   });
