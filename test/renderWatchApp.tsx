@@ -1,4 +1,5 @@
 import { act, render } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { LatLng } from '../src/domain/geometry/types';
 import type { Route } from '../src/domain/routes/types';
 import { WatchRuntimeHost } from '../src/lib/WatchRuntimeHost';
@@ -12,11 +13,16 @@ import {
 } from './createTestWatch';
 import { flushUpdates } from './flushUpdates';
 import { pressControl } from './pressControl';
-import { moveWatch, type WatchMovement } from './simulation/watchMovement';
+import {
+  moveWatch,
+  waitForWrites,
+  type WatchMovement,
+} from './simulation/watchMovement';
 
 /** Launches the watch app and waits for its first screen. */
 export async function renderWatchApp(services: WatchServices) {
   configureTestUi();
+  AppState.currentState = 'active';
   const host = WatchRuntimeHost.start(services);
   const view = render(<WatchApp host={host} />);
   await flushUpdates();
@@ -51,4 +57,19 @@ export function moveRenderedWatch(
   movement?: WatchMovement,
 ) {
   return act(() => moveWatch(watch, line, movement));
+}
+
+/** Lets time pass with no sensor events. */
+export function advanceWatchTime(watch: TestWatch, durationS: number) {
+  return act(() => {
+    watch.clock.advanceTime(durationS * 1000);
+    return waitForWrites();
+  });
+}
+
+export async function setAppState(status: AppStateStatus) {
+  AppState.currentState = status;
+  const { calls } = jest.spyOn(AppState, 'addEventListener').mock;
+  act(() => calls.forEach(([, listener]) => listener(status)));
+  await flushUpdates();
 }

@@ -2,22 +2,35 @@ import type { LatLng } from '../../src/domain/geometry/types';
 import type { TestWatch } from '../createTestWatch';
 import { simulateMovement } from './routeSimulator';
 
-/** Reports `position` with an accuracy of 5 m, at the watch's current time. */
-export function emitFix({ sensors, clock }: TestWatch, { lat, lng }: LatLng) {
+/** Reports `position` as measured `ageS` before the watch's current time. */
+export function emitFix(
+  { sensors, clock }: TestWatch,
+  { lat, lng }: LatLng,
+  { accuracyM = 5, ageS = 0 } = {},
+) {
   sensors.location.emitSample({
     lat,
     lng,
     elevationM: 20,
-    accuracyM: 5,
-    monotonicMs: clock.getMonotonicMs(),
+    accuracyM,
+    monotonicMs: clock.getMonotonicMs() - ageS * 1000,
   });
 }
 
 export function emitHeartRate(
   { sensors, clock }: TestWatch,
   bpm: number | null,
+  ageS = 0,
 ) {
-  sensors.heartRate.emitSample({ bpm, monotonicMs: clock.getMonotonicMs() });
+  sensors.heartRate.emitSample({
+    bpm,
+    monotonicMs: clock.getMonotonicMs() - ageS * 1000,
+  });
+}
+
+/** sql.js settles in microtasks, so every started write has finished by the next task. */
+export function waitForWrites() {
+  return new Promise<void>(resolve => setImmediate(() => resolve()));
 }
 
 export interface WatchMovement {
@@ -26,7 +39,7 @@ export interface WatchMovement {
   bpm?: number;
 }
 
-/** Carries the watch along `line` with one fix a second. Pending writes finish after each fix. */
+/** Carries the watch along `line` with one fix a second, the first at the current time. */
 export async function moveWatch(
   watch: TestWatch,
   line: readonly LatLng[],
@@ -38,6 +51,6 @@ export async function moveWatch(
     if (bpm !== undefined) {
       emitHeartRate(watch, bpm);
     }
-    await new Promise(resolve => setImmediate(() => resolve(undefined)));
+    await waitForWrites();
   }
 }

@@ -8,6 +8,7 @@ export const watch = {
   picker: {
     title: 'Routes',
     empty: 'Send a route from your phone',
+    sent: 'Sent to phone',
     waitingCount_one: '{{count}} session to send',
     waitingCount_other: '{{count}} sessions to send',
   },

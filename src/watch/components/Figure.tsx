@@ -12,6 +12,7 @@ interface FigureProps {
   size: number;
   maxWidth?: number;
   color?: ColorName;
+  align?: 'left' | 'center';
 }
 
 /** A number at the largest size that the face allows, so it ignores the system font scale. */
@@ -20,6 +21,7 @@ export function Figure({
   size,
   maxWidth = Infinity,
   color,
+  align = 'center',
 }: FigureProps): ReactElement {
   const { scaleSize } = useFace();
   const fontSize = scaleSize(fitFontSize(text, size, maxWidth));
@@ -27,7 +29,7 @@ export function Figure({
     <AppText
       variant="statistic"
       color={color}
-      align="center"
+      align={align}
       allowFontScaling={false}
       style={{
         fontSize: Math.max(MIN_WATCH_FONT_SIZE, fontSize),

@@ -19,10 +19,10 @@ import {
 
 /** The lines fade into the background behind the banner and the figures. */
 const FADE_STOPS = [
-  { y: MAP_TOP - 6, opacity: 1 },
-  { y: MAP_TOP + 4, opacity: 0 },
+  { y: MAP_TOP - 2, opacity: 1 },
+  { y: MAP_TOP + 8, opacity: 0 },
   { y: MAP_BOTTOM - 10, opacity: 0 },
-  { y: MAP_BOTTOM + 8, opacity: 1 },
+  { y: MAP_BOTTOM + 5, opacity: 1 },
 ];
 
 export function MapLines({ scene }: { scene: MapScene }): ReactElement {

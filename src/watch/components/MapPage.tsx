@@ -31,9 +31,12 @@ export function MapPage({
   const { t } = useTranslation();
   const styles = useFaceStyles(createStyles);
   const { resumeSession, endSession } = useSessionControls();
+  const hasAction = banner.kind === 'finish' || banner.kind === 'paused';
   return (
     <View style={styles.page}>
-      {children}
+      <View style={[StyleSheet.absoluteFill, hasAction && styles.dimmed]}>
+        {children}
+      </View>
       <NavigationBanner banner={banner} />
       <View aria-live="polite" style={styles.notices}>
         {banner.secondary && <SecondaryNotice notice={banner.secondary} />}
@@ -44,17 +47,14 @@ export function MapPage({
       <View style={styles.action}>
         {banner.kind === 'finish' && (
           <WatchButton
-            label={t('watch.end')}
-            accessibilityLabel={t('watch.navigate.endSession')}
+            label={t('watch.navigate.endSession')}
             variant="secondary"
             onPress={endSession}
           />
         )}
         {banner.kind === 'paused' && (
           <WatchButton
-            label={t('watch.resume')}
-            accessibilityLabel={t('watch.navigate.resumeSession')}
-            variant="secondary"
+            label={t('watch.navigate.resumeSession')}
             onPress={resumeSession}
           />
         )}
@@ -79,6 +79,7 @@ function SecondaryNotice({
 const createStyles = ({ scaleSize }: Face) =>
   StyleSheet.create({
     page: { alignItems: 'center', alignSelf: 'stretch', flex: 1 },
+    dimmed: { opacity: 0.3 },
     notices: {
       alignItems: 'center',
       gap: 2,

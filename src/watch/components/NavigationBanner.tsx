@@ -28,7 +28,7 @@ const INVERSE: BannerColors = {
   content: 'inverseText',
 };
 const WARNING: BannerColors = { fill: 'warningText', content: 'background' };
-const AMBIENT: BannerColors = { content: 'mutedText' };
+const AMBIENT: BannerColors = { content: 'text' };
 
 const KIND_COLORS: Record<BannerKind, BannerColors> = {
   nextPoint: PLAIN,

@@ -22,7 +22,7 @@ export function UpcomingRow({
     <View accessible aria-label={`${title}, ${distance}`} style={styles.row}>
       <PointBadge point={point} role={role} />
       <View style={styles.texts}>
-        <Figure text={distance} size={17} />
+        <Figure text={distance} size={17} align="left" />
         <WatchText color="mutedText" align="left" numberOfLines={1}>
           {title}
         </WatchText>

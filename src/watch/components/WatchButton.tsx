@@ -30,14 +30,13 @@ export function WatchButton({
   onPress,
   variant = 'primary',
   isDisabled,
-  accessibilityLabel = label,
-}: WatchAction & { accessibilityLabel?: string }): ReactElement {
+}: WatchAction): ReactElement {
   const { colors } = useFace();
   const styles = useFaceStyles(createStyles);
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <PressableSurface
-      aria-label={accessibilityLabel}
+      aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.pill, { backgroundColor: colors[fill] }]}

@@ -24,41 +24,36 @@ export function WatchNavigator(): ReactElement {
   const snapshot = useSessionSnapshot();
   const isAmbient = useIsAmbient();
   const unit = useStoredValue(readUnit);
+  const [hasJustSaved, setHasJustSaved] = useState(false);
+
+  function renderScreen(): ReactElement {
+    if (snapshot === null) {
+      return <IdleScreen hasJustSaved={hasJustSaved} />;
+    }
+    switch (selectSessionScreen(snapshot)) {
+      case 'navigate':
+        return <NavigateScreen snapshot={snapshot} isAmbient={isAmbient} />;
+      case 'recovery':
+        return <RecoveryScreen snapshot={snapshot} />;
+      case 'summary':
+        return <SummaryScreen snapshot={snapshot} onClose={setHasJustSaved} />;
+    }
+  }
 
   if (unit === undefined) {
     return <LoadingState />;
   }
   return (
     <UnitContext value={unit}>
-      {snapshot && selectSessionScreen(snapshot) === 'navigate' ? (
-        <NavigateScreen snapshot={snapshot} isAmbient={isAmbient} />
-      ) : (
-        <View style={[styles.screen, isAmbient && styles.dimmed]}>
-          {snapshot ? (
-            <StoppedSessionScreen snapshot={snapshot} />
-          ) : (
-            <IdleScreen />
-          )}
-        </View>
-      )}
+      <View style={[styles.screen, isAmbient && styles.dimmed]}>
+        {renderScreen()}
+      </View>
     </UnitContext>
   );
 }
 
-function StoppedSessionScreen({
-  snapshot,
-}: {
-  snapshot: SessionSnapshot;
-}): ReactElement {
-  return selectSessionScreen(snapshot) === 'recovery' ? (
-    <RecoveryScreen snapshot={snapshot} />
-  ) : (
-    <SummaryScreen snapshot={snapshot} />
-  );
-}
-
 /** A sync notice waits until no session is open. */
-function IdleScreen(): ReactElement {
+function IdleScreen({ hasJustSaved }: { hasJustSaved: boolean }): ReactElement {
   const { t } = useTranslation();
   const { syncNoticeStore } = useWatchRuntime();
   const noticeType = useStore(syncNoticeStore, state => state.notice?.type);
@@ -70,7 +65,7 @@ function IdleScreen(): ReactElement {
       onAction={() => syncNoticeStore.setState({ notice: null })}
     />
   ) : (
-    <RoutePickerScreen />
+    <RoutePickerScreen hasJustSaved={hasJustSaved} />
   );
 }
 
@@ -80,5 +75,5 @@ async function readUnit(executor: SqlExecutor): Promise<DistanceUnit> {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  dimmed: { opacity: 0.4 },
+  dimmed: { opacity: 0.6 },
 });

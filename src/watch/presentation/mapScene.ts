@@ -1,5 +1,9 @@
 import { RADIANS_PER_DEGREE } from '../../domain/geometry/angles';
-import { computePlanarOffset } from '../../domain/geometry/positions';
+import { computeDistanceM } from '../../domain/geometry/distance';
+import {
+  computePlanarOffset,
+  interpolatePosition,
+} from '../../domain/geometry/positions';
 import type { LatLng } from '../../domain/geometry/types';
 import {
   selectCourseDeg,
@@ -22,7 +26,10 @@ export const MAP_SCALES = [2, 6, 20];
 export const MAP_TOP = 72;
 export const MAP_BOTTOM = 160;
 
-const ATHLETE_POINT = { x: FACE_RADIUS, y: 134 };
+const FOLLOWING_ANCHOR = { x: FACE_RADIUS, y: 134 };
+const CENTER_ANCHOR = { x: FACE_RADIUS, y: (MAP_TOP + MAP_BOTTOM) / 2 };
+const MAX_RETURN_LINE_LENGTH = 54;
+const MAX_PIN_OFFSET_Y = 36;
 const MIN_PIN_SPACING = 22;
 const MIN_DOT_SPACING = 14;
 
@@ -35,6 +42,13 @@ export interface FacePoint {
 export interface MapPin
   extends FacePoint, Pick<PlannedPoint, 'point' | 'role'> {
   isNext: boolean;
+}
+
+/** Draws `origin` at `anchor`. */
+interface Camera {
+  origin: LatLng;
+  anchor: FacePoint;
+  metersPerUnit: number;
 }
 
 /** The visible part of the heading-up map. */
@@ -56,22 +70,21 @@ export function buildMapScene(
   metersPerUnit: number,
 ): MapScene {
   const position = selectPosition(guidance);
+  const returnPosition = selectReturnPosition(plan, guidance);
+  const returnLine =
+    position && returnPosition ? [position, returnPosition] : [];
   const projectPosition = createProjection(
-    position ?? plan.path[0].point,
+    selectCamera(position ?? plan.path[0].point, returnPosition, metersPerUnit),
     selectCourseDeg(guidance) ?? 0,
-    metersPerUnit,
   );
   const { travelled, remaining } = selectPathParts(plan, guidance);
-  const returnPosition = position && selectReturnPosition(plan, guidance);
   const visiblePins = listPins(plan, guidance, projectPosition);
 
   return {
-    athlete: position && ATHLETE_POINT,
+    athlete: position && projectPosition(position),
     travelledLines: cullLine(travelled.map(projectPosition)),
     remainingLines: cullLine(remaining.map(projectPosition)),
-    returnLine: returnPosition
-      ? [ATHLETE_POINT, limitToFace(projectPosition(returnPosition))]
-      : [],
+    returnLine: returnLine.map(projectPosition),
     isOffRoute: isOffRoute(guidance),
     waypointDots: removeOverlaps(
       visiblePins.filter(pin => pin.role.type === 'waypoint'),
@@ -84,18 +97,36 @@ export function buildMapScene(
   };
 }
 
-function createProjection(
-  origin: LatLng,
-  courseDeg: number,
+/** Away from the path, the camera shows both the athlete and the way back, which may be behind. */
+function selectCamera(
+  position: LatLng,
+  returnPosition: LatLng | null,
   metersPerUnit: number,
+): Camera {
+  if (returnPosition === null) {
+    return { origin: position, anchor: FOLLOWING_ANCHOR, metersPerUnit };
+  }
+  return {
+    origin: interpolatePosition(position, returnPosition, 0.5),
+    anchor: CENTER_ANCHOR,
+    metersPerUnit: Math.max(
+      metersPerUnit,
+      computeDistanceM(position, returnPosition) / MAX_RETURN_LINE_LENGTH,
+    ),
+  };
+}
+
+function createProjection(
+  { origin, anchor, metersPerUnit }: Camera,
+  courseDeg: number,
 ): (position: LatLng) => FacePoint {
   const sine = Math.sin(courseDeg * RADIANS_PER_DEGREE) / metersPerUnit;
   const cosine = Math.cos(courseDeg * RADIANS_PER_DEGREE) / metersPerUnit;
   return position => {
     const { eastM, northM } = computePlanarOffset(origin, position);
     return {
-      x: ATHLETE_POINT.x + eastM * cosine - northM * sine,
-      y: ATHLETE_POINT.y - eastM * sine - northM * cosine,
+      x: anchor.x + eastM * cosine - northM * sine,
+      y: anchor.y - eastM * sine - northM * cosine,
     };
   };
 }
@@ -117,7 +148,11 @@ function listPins(
     }
     const { point, role } = candidate;
     const { x, y } = projectPosition(point);
-    if (x >= 0 && x <= FACE_DIAMETER && y >= MAP_TOP && y <= MAP_BOTTOM) {
+    if (
+      x >= 0 &&
+      x <= FACE_DIAMETER &&
+      Math.abs(y - CENTER_ANCHOR.y) <= MAX_PIN_OFFSET_Y
+    ) {
       pins.push({ x, y, point, role, isNext: candidate === nextPoint });
     }
   }
@@ -159,15 +194,4 @@ function cullLine(line: FacePoint[]): FacePoint[][] {
 
 function overlapsFace(from: number, to: number): boolean {
   return Math.max(from, to) >= 0 && Math.min(from, to) <= FACE_DIAMETER;
-}
-
-/** Keeps the direction from the athlete, but avoids computing dashes far outside the face. */
-function limitToFace({ x, y }: FacePoint): FacePoint {
-  const deltaX = x - ATHLETE_POINT.x;
-  const deltaY = y - ATHLETE_POINT.y;
-  const ratio = Math.min(1, FACE_DIAMETER / Math.hypot(deltaX, deltaY));
-  return {
-    x: ATHLETE_POINT.x + deltaX * ratio,
-    y: ATHLETE_POINT.y + deltaY * ratio,
-  };
 }

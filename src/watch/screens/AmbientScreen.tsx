@@ -13,7 +13,7 @@ interface AmbientScreenProps {
   warning: string | null;
 }
 
-/** The always-on state of a session: grey on black, with no map and no filled area. */
+/** The always-on state of a session: one color, no map and no filled area. */
 export function AmbientScreen({
   banner,
   figures,
@@ -23,16 +23,9 @@ export function AmbientScreen({
   return (
     <View style={styles.screen}>
       <NavigationBanner banner={banner} isAmbient />
-      <Figure
-        text={figures.elapsedTime}
-        size={42}
-        maxWidth={180}
-        color="mutedText"
-      />
-      <Figure text={figures.distance.text} size={22} color="mutedText" />
-      <WatchText color="mutedText">
-        {warning ?? figures.heartRate.text}
-      </WatchText>
+      <Figure text={figures.elapsedTime} size={42} maxWidth={180} />
+      <Figure text={figures.distance.text} size={22} />
+      <WatchText>{warning ?? figures.heartRate.text}</WatchText>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
@@ -15,14 +16,18 @@ import { useFace } from '../hooks/useFace';
 import { useStoredValue } from '../hooks/useStoredValue';
 import { StartScreen } from './StartScreen';
 
-export function RoutePickerScreen(): ReactElement {
+export function RoutePickerScreen({
+  hasJustSaved,
+}: {
+  hasJustSaved: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { scaleSize } = useFace();
   const routes = useStoredValue(listWatchRouteSummaries);
-  const waitingCount = useStoredValue(countWaitingSessions) ?? 0;
+  const waitingCount = useStoredValue(countWaitingSessions);
   const [selectedRouteId, setSelectedRouteId] = useState<string | null>(null);
 
-  if (routes === undefined) {
+  if (routes === undefined || waitingCount === undefined) {
     return <LoadingState />;
   }
   const selectedRoute = routes.find(route => route.id === selectedRouteId);
@@ -35,12 +40,8 @@ export function RoutePickerScreen(): ReactElement {
     );
   }
 
-  const waitingNotice = waitingCount > 0 && (
-    <Pill
-      tone="warning"
-      icon={Smartphone}
-      label={t('watch.picker.waitingCount', { count: waitingCount })}
-    />
+  const transferStatus = (waitingCount > 0 || hasJustSaved) && (
+    <TransferStatus waitingCount={waitingCount} />
   );
   if (routes.length === 0) {
     return (
@@ -52,7 +53,7 @@ export function RoutePickerScreen(): ReactElement {
         >
           {t('watch.picker.empty')}
         </WatchText>
-        {waitingNotice}
+        {transferStatus}
       </ScrollingScreen>
     );
   }
@@ -68,9 +69,26 @@ export function RoutePickerScreen(): ReactElement {
           <WatchText variant="title" role="heading">
             {t('watch.picker.title')}
           </WatchText>
-          {waitingNotice}
+          {transferStatus}
         </>
       }
+    />
+  );
+}
+
+function TransferStatus({
+  waitingCount,
+}: {
+  waitingCount: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  return waitingCount === 0 ? (
+    <Pill tone="accent" icon={Check} label={t('watch.picker.sent')} />
+  ) : (
+    <Pill
+      tone="warning"
+      icon={Smartphone}
+      label={t('watch.picker.waitingCount', { count: waitingCount })}
     />
   );
 }

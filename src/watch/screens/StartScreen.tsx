@@ -17,7 +17,9 @@ import { useWatchRuntime } from '../hooks/useWatchRuntime';
 import { LocationOffScreen } from './LocationOffScreen';
 import { MessageScreen } from './MessageScreen';
 
-/** A longer name takes two lines, and the outline gives up the space. */
+/** The outline shrinks by one line for a name of two lines, and for the heart rate note. */
+const OUTLINE_SIZE = 60;
+const LINE_HEIGHT = 20;
 const MAX_SHORT_NAME_LENGTH = 18;
 
 interface StartScreenProps {
@@ -57,11 +59,14 @@ export function StartScreen({ route, onBack }: StartScreenProps): ReactElement {
       />
     );
   }
+  const isHeartRateOff = access?.hasHeartRate === false;
+  const extraLineCount =
+    Number(route.name.length > MAX_SHORT_NAME_LENGTH) + Number(isHeartRateOff);
   return (
     <ScrollingScreen>
       <OutlineDrawing
         outline={route.outline}
-        size={scaleSize(route.name.length > MAX_SHORT_NAME_LENGTH ? 40 : 60)}
+        size={scaleSize(OUTLINE_SIZE - extraLineCount * LINE_HEIGHT)}
       />
       <View style={styles.texts}>
         <WatchText variant="title" role="heading" numberOfLines={2}>
@@ -81,7 +86,7 @@ export function StartScreen({ route, onBack }: StartScreenProps): ReactElement {
         isDisabled={access === null}
         onPress={() => void handleStart().catch(showBoundary)}
       />
-      {access?.hasHeartRate === false && (
+      {isHeartRateOff && (
         <WatchText color="mutedText">{t('watch.ready.heartRateOff')}</WatchText>
       )}
     </ScrollingScreen>

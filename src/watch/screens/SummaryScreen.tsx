@@ -11,11 +11,15 @@ import { selectSummaryContent } from '../presentation/summaryContent';
 import { MessageScreen } from './MessageScreen';
 import { QuestionScreen } from './QuestionScreen';
 
+interface SummaryScreenProps {
+  snapshot: SessionSnapshot;
+  onClose: (wasSaved: boolean) => void;
+}
+
 export function SummaryScreen({
   snapshot,
-}: {
-  snapshot: SessionSnapshot;
-}): ReactElement {
+  onClose,
+}: SummaryScreenProps): ReactElement {
   const formats = useTextFormats();
   const { t } = formats;
   const { recorder } = useWatchRuntime();
@@ -37,7 +41,8 @@ export function SummaryScreen({
     label: t('common.save'),
     icon: Check,
     isDisabled: isWriting,
-    onPress: () => monitorWrite(recorder.saveSession()),
+    onPress: () =>
+      monitorWrite(recorder.saveSession().then(() => onClose(true))),
   };
   const discardAction = {
     label: t('watch.discard'),
@@ -70,7 +75,8 @@ export function SummaryScreen({
         right={{
           ...discardAction,
           variant: 'destructive',
-          onPress: () => monitorWrite(recorder.discardSession()),
+          onPress: () =>
+            monitorWrite(recorder.discardSession().then(() => onClose(false))),
         }}
       />
     );
