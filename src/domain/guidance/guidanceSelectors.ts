@@ -64,8 +64,13 @@ function findNextPathPoint(
   { path }: GuidancePlan,
   { attempt, tracking }: GuidanceState,
 ): PlannedPoint | undefined {
-  const aheadIndex = findLocationIndex(path, tracking.progressDistanceM);
-  return path.at(Math.max(attempt?.nextPointIndex ?? 0, aheadIndex));
+  return path.at(
+    findLocationIndex(
+      path,
+      tracking.progressDistanceM,
+      attempt?.nextPointIndex,
+    ),
+  );
 }
 
 /** Null before the first fix and after the finish. */

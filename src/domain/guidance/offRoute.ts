@@ -1,10 +1,7 @@
 import type { Movement } from './movement';
 import { projectOnWholePath } from './pathProjection';
-import {
-  FIX_TIMEOUT_S,
-  OFF_ROUTE_DISTANCE_M,
-  ON_ROUTE_DISTANCE_M,
-} from './thresholds';
+import type { ProgressTracking } from './progressTracking';
+import { FIX_TIMEOUT_S, OFF_ROUTE_DISTANCE_M } from './thresholds';
 import type { GuidancePlan } from './types';
 
 const OFF_ROUTE_DELAY_S = 10;
@@ -15,20 +12,22 @@ export interface Deviation {
   isOffRoute: boolean;
 }
 
-/** Returns null while the athlete is near any part of the path. */
+/** For a fix without a match. Returns null while the athlete is near any part of the path. */
 export function advanceDeviation(
-  plan: GuidancePlan,
+  { path }: GuidancePlan,
   deviation: Deviation | null,
+  { status, candidate }: ProgressTracking,
   { fix, stepDurationS }: Movement,
 ): Deviation | null {
-  const maxDistanceM = deviation?.isOffRoute
-    ? ON_ROUTE_DISTANCE_M
-    : OFF_ROUTE_DISTANCE_M;
-  if (projectOnWholePath(plan.path, fix, maxDistanceM).length > 0) {
+  // A candidate exists exactly when the path is within `ON_ROUTE_DISTANCE_M`.
+  if (status === 'notJoined' || candidate !== null) {
     return null;
   }
   if (deviation?.isOffRoute) {
     return deviation;
+  }
+  if (projectOnWholePath(path, fix, OFF_ROUTE_DISTANCE_M).length > 0) {
+    return null;
   }
   const durationS =
     deviation === null || stepDurationS >= FIX_TIMEOUT_S

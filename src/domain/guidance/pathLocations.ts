@@ -16,14 +16,19 @@ export function comparePathLocations(
   return first.pathDistanceM - second.pathDistanceM;
 }
 
-/** Binary search for the first of `locations` at or after `pathDistanceM`, else their count. */
+/** The first index from `startIndex` on whose location is at or after `pathDistanceM`, else the count. */
 export function findLocationIndex(
   locations: readonly PathLocation[],
   pathDistanceM: number,
+  startIndex = 0,
 ): number {
-  let lowIndex = 0;
+  let lowIndex = startIndex;
   let highIndex = locations.length;
-  while (lowIndex < highIndex) {
+  // The second condition ends the binary search at once in the usual case, `startIndex` itself.
+  while (
+    lowIndex < highIndex &&
+    locations[lowIndex].pathDistanceM < pathDistanceM
+  ) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
     if (locations[middleIndex].pathDistanceM < pathDistanceM) {
       lowIndex = middleIndex + 1;

@@ -10,6 +10,9 @@ import type { PathLocation, PlannedPoint } from './types';
 /** Below 1, because the plane around a position overstates the distance to a remote segment. */
 const SKIP_RATIO = 0.8;
 
+/** A small radius skips most of the path, so the nearest point is searched from the inside out. */
+const SEARCH_RADII_M = [100, 400, 1600, Infinity];
+
 /** The point of one path segment that is nearest to a position. */
 export interface PathProjection extends PathLocation {
   crossTrackDistanceM: number;
@@ -27,9 +30,9 @@ function projectOnSegment(
   start: PlannedPoint,
   end: PlannedPoint,
   position: LatLng,
+  metersPerLngDegree: number,
   { fromDistanceM, toDistanceM }: ProjectionLimits,
 ): PathProjection {
-  const metersPerLngDegree = getMetersPerLngDegree(position.lat);
   const { lat, lng } = start.point;
   const segmentEastM = wrapAngleDeg(end.point.lng - lng) * metersPerLngDegree;
   const segmentNorthM = (end.point.lat - lat) * METERS_PER_DEGREE;
@@ -68,7 +71,8 @@ export function projectOnPath(
   limits: ProjectionLimits,
 ): PathProjection[] {
   const projections: PathProjection[] = [];
-  let endIndex = Math.max(1, findLocationIndex(path, limits.fromDistanceM));
+  const metersPerLngDegree = getMetersPerLngDegree(position.lat);
+  let endIndex = findLocationIndex(path, limits.fromDistanceM, 1);
   while (
     endIndex < path.length &&
     path[endIndex - 1].pathDistanceM <= limits.toDistanceM
@@ -79,7 +83,13 @@ export function projectOnPath(
     if (!hasLength(start, end)) {
       continue;
     }
-    const projection = projectOnSegment(start, end, position, limits);
+    const projection = projectOnSegment(
+      start,
+      end,
+      position,
+      metersPerLngDegree,
+      limits,
+    );
     const excessDistanceM =
       projection.crossTrackDistanceM - limits.maxCrossTrackDistanceM;
     if (excessDistanceM <= 0) {
@@ -87,7 +97,7 @@ export function projectOnPath(
     } else {
       // The path needs at least `excessDistanceM` to come within range, so that part is skipped.
       const resumeDistanceM = end.pathDistanceM + excessDistanceM * SKIP_RATIO;
-      endIndex = Math.max(endIndex, findLocationIndex(path, resumeDistanceM));
+      endIndex = findLocationIndex(path, resumeDistanceM, endIndex);
     }
   }
   return projections;
@@ -122,13 +132,19 @@ export function findBestProjection(
   return bestProjection;
 }
 
-/** Visits every segment. Returns null for a path without length. */
+/** Returns null for a path without length. */
 export function findNearestProjection(
   path: readonly PlannedPoint[],
   position: LatLng,
 ): PathProjection | null {
-  return findBestProjection(
-    projectOnWholePath(path, position, Infinity),
-    projection => projection.crossTrackDistanceM,
-  );
+  for (const radiusM of SEARCH_RADII_M) {
+    const nearestProjection = findBestProjection(
+      projectOnWholePath(path, position, radiusM),
+      projection => projection.crossTrackDistanceM,
+    );
+    if (nearestProjection !== null) {
+      return nearestProjection;
+    }
+  }
+  return null;
 }

@@ -32,10 +32,7 @@ function findDueTurns(
   progressDistanceM: number,
   position: LatLng,
 ): IndexRange | null {
-  const startIndex = Math.max(
-    nextTurnIndex,
-    findLocationIndex(turns, progressDistanceM),
-  );
+  const startIndex = findLocationIndex(turns, progressDistanceM, nextTurnIndex);
   const isDue =
     startIndex < turns.length &&
     turns[startIndex].pathDistanceM - progressDistanceM <= PROMPT_DISTANCE_M &&
@@ -51,9 +48,10 @@ export function findDueMarkers(
   nextMarkerIndex: number,
   progressDistanceM: number,
 ): IndexRange | null {
-  const startIndex = Math.max(
+  const startIndex = findLocationIndex(
+    markerPasses,
+    progressDistanceM - MARKER_OVERRUN_M,
     nextMarkerIndex,
-    findLocationIndex(markerPasses, progressDistanceM - MARKER_OVERRUN_M),
   );
   const endIndex = findLocationIndex(
     markerPasses,

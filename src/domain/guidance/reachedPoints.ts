@@ -22,9 +22,10 @@ export function findReachedPointIndexes(
   movement: Movement,
 ): number[] {
   const window = getMatchingWindow(progressDistanceM, movement);
-  const firstIndex = Math.max(
+  const firstIndex = findLocationIndex(
+    path,
+    window.fromDistanceM,
     nextPointIndex,
-    findLocationIndex(path, window.fromDistanceM),
   );
   const isAtEnd = progressDistanceM >= lengthM - END_TOLERANCE_M;
   const reachedIndexes: number[] = [];

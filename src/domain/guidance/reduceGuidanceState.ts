@@ -144,10 +144,12 @@ function guideAlongPath(
     isOffRoute(state),
   );
   if (tracking.status !== 'matched') {
-    const deviation =
-      tracking.status === 'notJoined'
-        ? null
-        : advanceDeviation(plan, state.deviation, movement);
+    const deviation = advanceDeviation(
+      plan,
+      state.deviation,
+      tracking,
+      movement,
+    );
     return { state: { ...state, movement, tracking, deviation }, events: [] };
   }
   const movedAttempt = moveAttempt(plan, state, tracking, movement.fix);
