@@ -48,6 +48,7 @@ export function readManifest() {
       routePointCount: Number(getCell('rtept_count')),
       waypointCount: Number(getCell('wpt_count')),
       lengthM: Number(getCell('length_m')),
+      medianIntervalS: Number(getCell('median_interval_s')) || null,
       hasHeartRate: getCell('has_heart_rate') === 'yes',
     };
   });

@@ -40,7 +40,14 @@ describeCorpus('import of real files', () => {
 
   it.each(entries)(
     'reads the reference figures of $fileName',
-    async ({ fileName, lengthM, ...expectedFigures }) => {
+    async ({
+      fileName,
+      lengthM,
+      trackPointCount,
+      routePointCount,
+      waypointCount,
+      hasHeartRate,
+    }) => {
       const { trackSegments, routes, waypoints } =
         await readCorpusDocument(fileName);
 
@@ -54,7 +61,12 @@ describeCorpus('import of real files', () => {
         routePointCount: routes.flatMap(route => route.points).length,
         waypointCount: waypoints.length,
         hasHeartRate: trackPoints.some(point => point.hr !== null),
-      }).toEqual(expectedFigures);
+      }).toEqual({
+        trackPointCount,
+        routePointCount,
+        waypointCount,
+        hasHeartRate,
+      });
     },
   );
 
