@@ -68,12 +68,17 @@ describe('loops', () => {
 });
 
 describe('tolerance', () => {
+  /** The closest shortcut spans three legs and deviates by two thirds of this: 7.3 m. */
+  const AMPLITUDE_M = 11;
+
   it('removes nothing from 500 points that are all needed at 3 m', () => {
-    expect(convertLine(createZigzag(500, 7.5)).simplification).toBeNull();
+    expect(
+      convertLine(createZigzag(500, AMPLITUDE_M)).simplification,
+    ).toBeNull();
   });
 
   it('is raised only as far as 500 points require', () => {
-    expect(convertLine(createZigzag(501, 7.5)).simplification).toEqual({
+    expect(convertLine(createZigzag(501, AMPLITUDE_M)).simplification).toEqual({
       sourcePointCount: 501,
       toleranceM: 8,
     });
@@ -81,7 +86,7 @@ describe('tolerance', () => {
 
   it('is raised to make room for markers', () => {
     const { simplification } = convertLine(
-      createZigzag(499, 7.5),
+      createZigzag(499, AMPLITUDE_M),
       createMarkers(2, 100),
     );
 
