@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { LoadingState } from '../../components/common/LoadingState';
 import { readSettings } from '../../database/settingsRepository';
-import type { SessionSnapshot } from '../../domain/recording/sessionSnapshot';
 import type { DistanceUnit } from '../../domain/units/distance';
 import { UnitContext } from '../../i18n/useQuantityFormatter';
 import type { SqlExecutor } from '../../services/SqlConnection';
