@@ -1,3 +1,4 @@
+import type { WatchMessage } from '../../src/domain/sync/messages';
 import { Emitter, type Listener } from '../../src/services/Emitter';
 import type {
   InboxEntry,
@@ -23,6 +24,16 @@ export class FakeLinkChannel {
   setStatus(status: LinkStatus) {
     this.status = status;
     this.statusChanges.emit(status);
+  }
+
+  /** Applies `fault` to the first chunk of each message of `type`. */
+  injectFault(type: WatchMessage['type'], fault: ChunkFault) {
+    this.selectFault = text =>
+      text.includes(`"type":"${type}"`) ? fault : null;
+  }
+
+  clearFaults() {
+    this.selectFault = () => null;
   }
 
   /** Delivers the delayed chunks in reverse order. */

@@ -31,7 +31,7 @@ describe('route status', () => {
 
   it('is sent until the ack arrives', async () => {
     const devices = await TestDevicePair.start({ routes: [route] });
-    devices.injectFault('ack', 'drop');
+    devices.channel.injectFault('ack', 'drop');
 
     await devices.sendRoute(route.id);
 
@@ -148,7 +148,7 @@ describe('delivery', () => {
 describe('ordering', () => {
   it('delivers version 2 when the ack of version 1 arrives after it was queued', async () => {
     const devices = await TestDevicePair.start({ routes: [route] });
-    devices.injectFault('ack', 'delay');
+    devices.channel.injectFault('ack', 'delay');
     await devices.sendRoute(route.id);
     devices.channel.setStatus('outOfRange');
     await saveRouteChanges(devices.phone, route.id, secondVersion);
@@ -216,8 +216,8 @@ describe('ordering', () => {
 
 async function startWithDelayedUpsert() {
   const devices = await TestDevicePair.start({ routes: [route] });
-  devices.injectFault('route.upsert', 'delay');
+  devices.channel.injectFault('route.upsert', 'delay');
   await devices.sendRoute(route.id);
-  devices.channel.selectFault = () => null;
+  devices.channel.clearFaults();
   return devices;
 }

@@ -49,7 +49,7 @@ it('stores one complete session when the link drops halfway and then the ack is 
   let chunkCount = 0;
   channel.selectFault = () => (++chunkCount === 3 ? 'disconnect' : null);
   const { session, track } = await devices.saveSession(route, {}, 10_000);
-  devices.injectFault('ack', 'drop');
+  devices.channel.injectFault('ack', 'drop');
   channel.setStatus('connected');
   await waitForSync();
 
@@ -173,7 +173,7 @@ describe('with full storage on the phone', () => {
 
 async function saveSessionAndLoseAck() {
   const devices = await TestDevicePair.startWithSentRoute(route);
-  devices.injectFault('ack', 'drop');
+  devices.channel.injectFault('ack', 'drop');
   return { devices, ...(await devices.saveSession(route)) };
 }
 

@@ -71,7 +71,7 @@ describe('resync', () => {
 
   it('keeps known routes on the watch while their upserts are pending', async () => {
     const devices = await TestDevicePair.startWithSentRoute(sentRoute);
-    devices.injectFault('route.upsert', 'drop');
+    devices.channel.injectFault('route.upsert', 'drop');
 
     await resyncAllRoutes(devices.phone);
 
@@ -80,7 +80,7 @@ describe('resync', () => {
 
   it('keeps a route that overtook the manifest', async () => {
     const devices = await TestDevicePair.start();
-    devices.injectFault('route.manifest', 'delay');
+    devices.channel.injectFault('route.manifest', 'delay');
     await resyncAllRoutes(devices.phone);
     await waitForSync();
     const [route] = await saveNewRoutes(devices.phone, [sentRoute]);
@@ -134,7 +134,7 @@ describe('installation ids', () => {
 
   it('clears syncedToWatchAt until the new watch has the route', async () => {
     const devices = await TestDevicePair.startWithSentRoute(sentRoute);
-    devices.injectFault('route.upsert', 'drop');
+    devices.channel.injectFault('route.upsert', 'drop');
 
     await devices.restartWatch(await createTestWatch());
     await waitForSync();
