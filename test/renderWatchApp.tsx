@@ -14,7 +14,7 @@ import {
 import { flushUpdates } from './flushUpdates';
 import { pressControl } from './pressControl';
 import {
-  moveWatch,
+  moveWatchInOneTask,
   waitForWrites,
   type WatchMovement,
 } from './simulation/watchMovement';
@@ -56,7 +56,7 @@ export function moveRenderedWatch(
   line: readonly LatLng[],
   movement?: WatchMovement,
 ) {
-  return act(() => moveWatch(watch, line, movement));
+  return act(() => moveWatchInOneTask(watch, line, movement));
 }
 
 /** Lets time pass with no sensor events. */

@@ -1,6 +1,6 @@
 import type { LatLng } from '../../src/domain/geometry/types';
 import type { TestWatch } from '../createTestWatch';
-import { simulateMovement } from './routeSimulator';
+import { simulateMovement, type SimulatedFix } from './routeSimulator';
 
 /** Reports `position` as measured `ageS` before the watch's current time. */
 export function emitFix(
@@ -39,18 +39,36 @@ export interface WatchMovement {
   bpm?: number;
 }
 
+const DEFAULT_SPEED_MPS = 5;
+
 /** Carries the watch along `line` with one fix a second, the first at the current time. */
 export async function moveWatch(
   watch: TestWatch,
   line: readonly LatLng[],
-  { speedMps = 5, bpm }: WatchMovement = {},
+  { speedMps = DEFAULT_SPEED_MPS, bpm }: WatchMovement = {},
 ) {
   for (const fix of simulateMovement(line, { speedMps })) {
-    watch.clock.advanceTime(fix.elapsedTimeS === 0 ? 0 : 1000);
-    emitFix(watch, fix);
-    if (bpm !== undefined) {
-      emitHeartRate(watch, bpm);
-    }
+    emitSamples(watch, fix, bpm);
     await waitForWrites();
+  }
+}
+
+/** Like `moveWatch`, but in one task, so that React renders once and not for each fix. */
+export function moveWatchInOneTask(
+  watch: TestWatch,
+  line: readonly LatLng[],
+  { speedMps = DEFAULT_SPEED_MPS, bpm }: WatchMovement = {},
+) {
+  simulateMovement(line, { speedMps }).forEach(fix =>
+    emitSamples(watch, fix, bpm),
+  );
+  return waitForWrites();
+}
+
+function emitSamples(watch: TestWatch, fix: SimulatedFix, bpm?: number) {
+  watch.clock.advanceTime(fix.elapsedTimeS === 0 ? 0 : 1000);
+  emitFix(watch, fix);
+  if (bpm !== undefined) {
+    emitHeartRate(watch, bpm);
   }
 }

@@ -8,6 +8,7 @@ import {
   createSquareRoute,
   createWaypoint,
 } from '../../../test/factories/routes';
+import { flushUpdates } from '../../../test/flushUpdates';
 import { pressControl } from '../../../test/pressControl';
 import {
   advanceWatchTime,
@@ -196,6 +197,7 @@ describe('the figures', () => {
     const watch = await moveEast(straightRoute, 100);
 
     act(() => watch.display.setAmbient(true));
+    await flushUpdates();
 
     expect(getBanner()).toHaveTextContent('100 mBridge');
     expect(screen.queryAllByRole('button')).toEqual([]);
@@ -223,6 +225,24 @@ describe('the pages', () => {
     act(() => watch.display.rotateCrown(60));
 
     expect(screen.getByLabelText('Page 2 of 4')).toBeOnTheScreen();
+  });
+
+  it('repeats a turn prompt above the statistics page', async () => {
+    const watch = await moveEast(createSquareRoute(), 460);
+
+    act(() => watch.display.rotateCrown(60));
+
+    expect(screen.getAllByText('Turn left')).toHaveLength(2);
+  });
+
+  it('changes the zoom on a tap on the map', async () => {
+    await moveEast(straightRoute, 100);
+
+    await pressControl(/zoom 1 of 3/);
+
+    expect(
+      screen.getByRole('button', { name: /zoom 2 of 3/ }),
+    ).toHaveTextContent(/💧/);
   });
 
   it('returns to the map when the athlete leaves the route', async () => {

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { startTestPhone } from '../../../test/createTestPhone';
 import type { WatchData } from '../../../test/createTestWatch';
 import {
   createCheckpoint,
   createPosition,
   createRoute,
 } from '../../../test/factories/routes';
+import { flushUpdates } from '../../../test/flushUpdates';
 import { pressControl } from '../../../test/pressControl';
 import {
   moveRenderedWatch,
@@ -57,6 +59,17 @@ it('counts a saved session as waiting while the phone is away', async () => {
   await pressControl('Save');
 
   expect(screen.getByText('1 session to send')).toBeOnTheScreen();
+});
+
+it('confirms that the phone has received a saved session', async () => {
+  const { phone } = await startTestPhone({ routes: [route] });
+  const { watch } = await recordSession(300);
+  await pressControl('Save');
+
+  phone.watchLink.pairWith(watch.watchLink);
+  await flushUpdates();
+
+  expect(screen.getByText('Sent to phone')).toBeOnTheScreen();
 });
 
 it('asks before saving a session under 30 s', async () => {
