@@ -30,7 +30,7 @@ export function EditorControls({
   const { top, right, left } = useSafeAreaInsets();
   const { isSaving, saveDraft } = useRouteSaving(routeId);
   const { location, insertion } = editor;
-  const isSearching = editor.panel === 'search';
+  const isSearching = editor.panel === 'search' && !isSheetOpen;
 
   return (
     <KeyboardAvoidingView

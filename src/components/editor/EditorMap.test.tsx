@@ -149,7 +149,9 @@ describe('the locate button', () => {
 
     await pressControl('Show my location');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Location is off/);
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /Location isn’t allowed/,
+    );
   });
 });
 
@@ -160,4 +162,14 @@ it('switches the map layer', async () => {
   await pressControl('Satellite', 'radio');
 
   expect(screen.getByTestId('map')).toHaveProp('layer', 'satellite');
+});
+
+it('adds a point at the current location when its dot is tapped', async () => {
+  await openBlankEditor(await createLocatedPhone());
+
+  fireEvent.press(screen.getByLabelText('Your location'));
+
+  expect(screen.getByLabelText('Start').props).toMatchObject({
+    position: PHONE_POSITION,
+  });
 });

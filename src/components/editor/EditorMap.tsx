@@ -1,9 +1,17 @@
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LatLng } from '../../domain/geometry/types';
 import type { EditorCamera } from '../../hooks/useEditorCamera';
 import type { MapLayer } from '../../services/MapRenderer';
+import type { Place } from '../../services/PlaceSearch';
 import { useTheme } from '../../styles/theme';
 import { AppMap } from '../map/AppMap';
 import { PositionDot } from '../map/PositionDot';
@@ -18,7 +26,8 @@ interface EditorMapProps {
   /** Kept in the center of the area above the sheet. */
   focusedPosition?: LatLng;
   userPosition: LatLng | null;
-  foundPosition: LatLng | null;
+  foundPlace: Place | null;
+  onPlacePress: (place: Place) => void;
   onPress: (position: LatLng) => void;
   children: ReactNode;
 }
@@ -30,15 +39,18 @@ export function EditorMap({
   sheetHeight,
   focusedPosition,
   userPosition,
-  foundPosition,
+  foundPlace,
+  onPlacePress,
   onPress,
   children,
 }: EditorMapProps): ReactElement {
+  const { t } = useTranslation();
   const [, foundColor, userColor] = useTheme().colors.trackColors;
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(Infinity);
   const padding = useMemo(
-    () => getEditorMapPadding(insets, sheetHeight),
-    [insets, sheetHeight],
+    () => getEditorMapPadding(insets, height, sheetHeight),
+    [insets, height, sheetHeight],
   );
 
   useEffect(() => {
@@ -48,7 +60,11 @@ export function EditorMap({
   }, [camera, focusedPosition, padding]);
 
   return (
-    <View onTouchStart={camera.markInteraction} style={StyleSheet.absoluteFill}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onTouchStart={camera.markInteraction}
+      style={StyleSheet.absoluteFill}
+    >
       <AppMap
         cameraRef={camera.cameraRef}
         fitPositions={fitPositions}
@@ -59,10 +75,20 @@ export function EditorMap({
         onRegionChange={camera.trackRegion}
       >
         {userPosition && (
-          <PositionDot position={userPosition} color={userColor} />
+          <PositionDot
+            position={userPosition}
+            color={userColor}
+            accessibilityLabel={t('editor.location.position')}
+            onPress={() => onPress(userPosition)}
+          />
         )}
-        {foundPosition && (
-          <PositionDot position={foundPosition} color={foundColor} />
+        {foundPlace && (
+          <PositionDot
+            position={foundPlace}
+            color={foundColor}
+            accessibilityLabel={foundPlace.name}
+            onPress={() => onPlacePress(foundPlace)}
+          />
         )}
         {children}
       </AppMap>

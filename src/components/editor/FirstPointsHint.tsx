@@ -14,6 +14,9 @@ import { useThemedStyles } from '../../styles/useThemedStyles';
 import { IconDisc } from '../common/IconDisc';
 import { ListRow } from '../common/ListRow';
 
+/** The map provider's logo sits directly above the toolbar and must stay visible. */
+const MAP_LOGO_CLEARANCE = 24;
+
 /** Teaches the map's gestures until the route has two points. Taps pass through it. */
 export function FirstPointsHint({
   kind,
@@ -32,7 +35,7 @@ export function FirstPointsHint({
       <ListRow
         title={t(`editor.hints.${hint}.title`)}
         subtitle={t(`editor.hints.${hint}.message`)}
-        leading={<IconDisc icon={Pointer} size={40} />}
+        leading={<IconDisc icon={Pointer} size={36} />}
       />
     </View>
   );
@@ -43,6 +46,7 @@ const createStyles = (theme: Theme) =>
     card: {
       ...getFloatingSurface(theme),
       borderRadius: radii.card,
+      marginBottom: MAP_LOGO_CLEARANCE,
       marginHorizontal: SCREEN_MARGIN,
       paddingHorizontal: CARD_PADDING,
       pointerEvents: 'none',

@@ -11,6 +11,7 @@ import { IconButton } from '../common/IconButton';
 import { IconDisc } from '../common/IconDisc';
 import { ListRow } from '../common/ListRow';
 
+const SYMBOL_SIZE = 36;
 const ICONS_BY_KIND = { route: Route, marker: MapPin, coordinates: Crosshair };
 
 export interface PlaceHandlers {
@@ -24,16 +25,16 @@ export function PlaceRow({
   onAdd,
 }: PlaceHandlers & { place: Place }): ReactElement {
   const { t } = useTranslation();
-  const { kind, name, emoji, routeName } = place;
+  const { kind, name, routeName } = place;
   return (
     <View style={styles.row}>
       <View style={styles.place}>
         <ListRow
-          title={emoji === null ? name : `${emoji} ${name}`}
+          title={name}
           subtitle={t(`editor.search.kinds.${kind}`, {
             routeName: routeName ?? '',
           })}
-          leading={<IconDisc icon={ICONS_BY_KIND[kind]} size={36} />}
+          leading={<PlaceSymbol place={place} />}
           trailing={null}
           onPress={() => onShow(place)}
         />
@@ -47,7 +48,19 @@ export function PlaceRow({
   );
 }
 
+function PlaceSymbol({ place }: { place: Place }): ReactElement {
+  if (place.emoji === null) {
+    return <IconDisc icon={ICONS_BY_KIND[place.kind]} size={SYMBOL_SIZE} />;
+  }
+  return (
+    <AppText align="center" allowFontScaling={false} style={styles.emoji}>
+      {place.emoji}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   place: { flex: 1 },
+  emoji: { fontSize: 24, lineHeight: SYMBOL_SIZE, width: SYMBOL_SIZE },
 });

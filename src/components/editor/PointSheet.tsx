@@ -3,16 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import type { LatLng } from '../../domain/geometry/types';
-import { usePointActions } from '../../hooks/usePointActions';
 import type { PointEdit, PointSheetState } from '../../hooks/usePointSheet';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
 import { TextButton } from '../common/TextButton';
-import { EmojiCatalog } from './EmojiCatalog';
+import { EmojiSheet } from './EmojiSheet';
 import { PointFields } from './PointFields';
-import { usePointSubmission } from './usePointSubmission';
+import { usePointSubmission, type PointSubmission } from './usePointSubmission';
 
 interface PointSheetProps {
   sheet: PointSheetState;
@@ -27,48 +26,25 @@ interface PointSheetProps {
 export function PointSheet({
   sheet: { isOpen, updateForm, closeSheet },
   edit,
-  onInsertAfter,
-  onRelocate,
   onHeightChange,
+  ...handlers
 }: PointSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { deletePoint } = usePointActions();
-  const { isNewMarker, hasCoordinateError, submitForm, cancelForm } =
-    usePointSubmission(edit, { onClose: closeSheet, onRelocate });
+  const submission = usePointSubmission(edit, {
+    ...handlers,
+    onClose: closeSheet,
+  });
+  const { isNewMarker, cancelForm } = submission;
   const [isCatalogOpen, setIsCatalogOpen] = useState(false);
-  const { point, form } = edit;
 
   function toggleCatalog(shouldOpen: boolean): void {
     Keyboard.dismiss();
     setIsCatalogOpen(shouldOpen);
   }
 
-  function handleCatalogSelect(emoji: string): void {
-    updateForm({ emoji });
-    toggleCatalog(false);
-  }
-
-  function handleInsertAfter(): void {
-    if (submitForm()) {
-      onInsertAfter(point.id);
-    }
-  }
-
-  function handleDelete(): void {
-    closeSheet();
-    deletePoint(point.id);
-  }
-
   return (
     <>
-      {isOpen && (
-        <Pressable
-          aria-hidden
-          accessible={false}
-          onPress={cancelForm}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {isOpen && <TransparentScrim onPress={cancelForm} />}
       <Sheet
         isOpen={isOpen && !isCatalogOpen}
         isModal={false}
@@ -77,7 +53,7 @@ export function PointSheet({
         onHeightChange={onHeightChange}
         actions={
           <>
-            {form.kind === 'marker' && (
+            {edit.form.kind === 'marker' && (
               <TextButton
                 label={t('editor.emoji.all')}
                 onPress={() => toggleCatalog(true)}
@@ -87,52 +63,63 @@ export function PointSheet({
               <IconButton
                 icon={Trash}
                 label={t('editor.point.delete')}
-                onPress={handleDelete}
+                onPress={submission.deleteOpenPoint}
               />
             )}
           </>
         }
       >
         <PointFields
-          form={form}
+          form={edit.form}
           isNewMarker={isNewMarker}
-          hasCoordinateError={hasCoordinateError}
+          hasCoordinateError={submission.hasCoordinateError}
           onChange={updateForm}
         />
-        <View style={styles.buttons}>
-          <Button
-            variant="secondary"
-            label={t(
-              isNewMarker ? 'common.cancel' : 'editor.point.insertAfter',
-            )}
-            onPress={isNewMarker ? cancelForm : handleInsertAfter}
-            style={styles.button}
-          />
-          <Button
-            label={t(isNewMarker ? 'editor.point.addMarker' : 'common.done')}
-            onPress={submitForm}
-            style={styles.button}
-          />
-        </View>
+        <SubmitButtons {...submission} />
       </Sheet>
-      <Sheet
+      <EmojiSheet
         isOpen={isCatalogOpen}
-        title={t('editor.emoji.all')}
-        height="100%"
+        selectedEmoji={edit.form.emoji}
+        onSelect={emoji => updateForm({ emoji })}
         onClose={() => toggleCatalog(false)}
-        actions={
-          <TextButton
-            label={t('common.back')}
-            onPress={() => toggleCatalog(false)}
-          />
-        }
-      >
-        <EmojiCatalog
-          selectedEmoji={form.emoji}
-          onSelect={handleCatalogSelect}
-        />
-      </Sheet>
+      />
     </>
+  );
+}
+
+/** Blocks Save and the map, which would otherwise act without the form's changes. */
+function TransparentScrim({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function SubmitButtons({
+  isNewMarker,
+  submitForm,
+  submitAndInsert,
+  cancelForm,
+}: PointSubmission): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.buttons}>
+      <Button
+        variant="secondary"
+        label={t(isNewMarker ? 'common.cancel' : 'editor.point.insertAfter')}
+        onPress={isNewMarker ? cancelForm : submitAndInsert}
+        style={styles.button}
+      />
+      <Button
+        label={t(isNewMarker ? 'editor.point.addMarker' : 'common.done')}
+        onPress={submitForm}
+        style={styles.button}
+      />
+    </View>
   );
 }
 

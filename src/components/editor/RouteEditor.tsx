@@ -39,7 +39,8 @@ export function RouteEditor({
           sheetHeight={isSheetOpen ? sheetHeight : null}
           focusedPosition={openPoint}
           userPosition={editor.location.position}
-          foundPosition={editor.foundPlace}
+          foundPlace={editor.foundPlace}
+          onPlacePress={editor.addPlace}
           onPress={editor.handleMapPress}
         >
           <DraftOverlay

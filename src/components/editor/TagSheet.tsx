@@ -57,27 +57,12 @@ export function TagSheet({ isOpen, onClose }: TagSheetProps): ReactElement {
           style={styles.limit}
         />
       ) : (
-        <View style={styles.entry}>
-          <TextField
-            isCompact
-            label={t('editor.tags.field')}
-            placeholder={t('editor.tags.field')}
-            autoCapitalize="none"
-            submitBehavior="submit"
-            maxLength={MAX_TAG_LENGTH}
-            errorMessage={
-              hasTag(tags, text) ? t('editor.tags.duplicate') : null
-            }
-            value={text}
-            onChangeText={setText}
-            onSubmitEditing={() => addTag(text)}
-            style={styles.field}
-          />
-          <TextButton
-            label={t('editor.tags.add')}
-            onPress={() => addTag(text)}
-          />
-        </View>
+        <TagField
+          tags={tags}
+          text={text}
+          onChangeText={setText}
+          onAdd={addTag}
+        />
       )}
       <ScrollView
         alwaysBounceVertical={false}
@@ -88,6 +73,39 @@ export function TagSheet({ isOpen, onClose }: TagSheetProps): ReactElement {
         {!isFull && <SuggestedTags tags={tags} text={text} onAdd={addTag} />}
       </ScrollView>
     </Sheet>
+  );
+}
+
+interface TagEntryProps {
+  tags: readonly string[];
+  text: string;
+  onAdd: (tag: string) => void;
+}
+
+function TagField({
+  tags,
+  text,
+  onAdd,
+  onChangeText,
+}: TagEntryProps & { onChangeText: (text: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.entry}>
+      <TextField
+        isCompact
+        label={t('editor.tags.field')}
+        placeholder={t('editor.tags.field')}
+        autoCapitalize="none"
+        submitBehavior="submit"
+        maxLength={MAX_TAG_LENGTH}
+        errorMessage={hasTag(tags, text) ? t('editor.tags.duplicate') : null}
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitEditing={() => onAdd(text)}
+        style={styles.field}
+      />
+      <TextButton label={t('editor.tags.add')} onPress={() => onAdd(text)} />
+    </View>
   );
 }
 
@@ -118,17 +136,11 @@ function CurrentTags({ tags, onChange }: CurrentTagsProps): ReactElement {
   );
 }
 
-interface SuggestedTagsProps {
-  tags: readonly string[];
-  text: string;
-  onAdd: (tag: string) => void;
-}
-
 function SuggestedTags({
   tags,
   text,
   onAdd,
-}: SuggestedTagsProps): ReactElement | null {
+}: TagEntryProps): ReactElement | null {
   const { t } = useTranslation();
   const usedTags = useTags();
   const starterTags = t('editor.tags.starterTags', { returnObjects: true });

@@ -18,14 +18,18 @@ export function getPanelBottomPadding(insets: EdgeInsets): number {
 /** The map's edges that the controls cover. An open sheet of `sheetHeight` replaces the lower ones. */
 export function getEditorMapPadding(
   insets: EdgeInsets,
+  mapHeight: number,
   sheetHeight: number | null,
 ): MapPadding {
   const controlsHeight =
     CONTROL_ROW_HEIGHT + PANEL_CONTENT_HEIGHT + getPanelBottomPadding(insets);
+  const top = insets.top + 2 * CONTROL_ROW_HEIGHT;
+  // The camera needs some area inside the padding, even when a sheet fills the screen.
+  const maxBottom = Math.max(0, mapHeight - top - CONTROL_ROW_HEIGHT);
   return {
-    top: insets.top + 2 * CONTROL_ROW_HEIGHT,
+    top,
     right: insets.right,
-    bottom: sheetHeight ?? controlsHeight,
+    bottom: Math.min(sheetHeight ?? controlsHeight, maxBottom),
     left: insets.left,
   };
 }

@@ -1,5 +1,9 @@
 import { POINT_ROW_HEIGHT } from './editorMetrics';
-import { getAutoScrollOffset, getDropIndex } from './rowDragGeometry';
+import {
+  getAutoScrollOffset,
+  getDropIndex,
+  getShiftCount,
+} from './rowDragGeometry';
 
 /** Rows 10 to 14 of 20 are visible. */
 const viewport = {
@@ -7,6 +11,17 @@ const viewport = {
   height: 5 * POINT_ROW_HEIGHT,
   scrollOffset: 10 * POINT_ROW_HEIGHT,
 };
+
+describe('getShiftCount', () => {
+  it.each([
+    [{ fromIndex: 1, toIndex: 3 }, [0, 0, -1, -1, 0]],
+    [{ fromIndex: 3, toIndex: 1 }, [0, 1, 1, 0, 0]],
+  ])('shifts the rows that the drag %j passes', (drag, expectedCounts) => {
+    const counts = [0, 1, 2, 3, 4].map(index => getShiftCount(drag, index));
+
+    expect(counts).toEqual(expectedCounts);
+  });
+});
 
 describe('getDropIndex', () => {
   it.each([

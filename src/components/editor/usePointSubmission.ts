@@ -9,27 +9,32 @@ import {
 } from '../../domain/routes/pointForm';
 import { upsertPoint } from '../../domain/routes/routeEditing';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { usePointActions } from '../../hooks/usePointActions';
 import type { PointEdit } from '../../hooks/usePointSheet';
 
 interface SubmissionHandlers {
   onClose: () => void;
+  onInsertAfter: (pointId: string) => void;
   onRelocate: (position: LatLng) => void;
 }
 
-interface PointSubmission {
+export interface PointSubmission {
   isNewMarker: boolean;
   hasCoordinateError: boolean;
   /** Commits the form as one undo step. Returns false when its coordinates are invalid. */
   submitForm: () => boolean;
+  submitAndInsert: () => void;
+  deleteOpenPoint: () => void;
   /** Asks first when the form has changes. */
   cancelForm: () => void;
 }
 
 export function usePointSubmission(
   { point, insertionIndex, form }: PointEdit,
-  { onClose, onRelocate }: SubmissionHandlers,
+  { onClose, onInsertAfter, onRelocate }: SubmissionHandlers,
 ): PointSubmission {
   const commitEdit = useRouteDraft(state => state.commitEdit);
+  const { deletePoint } = usePointActions();
   const confirmDiscard = useConfirmDiscard();
   const [rejectedForm, setRejectedForm] = useState<PointForm | null>(null);
   const isNewMarker = insertionIndex !== undefined;
@@ -64,5 +69,14 @@ export function usePointSubmission(
     hasCoordinateError: form === rejectedForm,
     submitForm,
     cancelForm,
+    submitAndInsert: () => {
+      if (submitForm()) {
+        onInsertAfter(point.id);
+      }
+    },
+    deleteOpenPoint: () => {
+      onClose();
+      deletePoint(point.id);
+    },
   };
 }

@@ -60,7 +60,7 @@ export function useRowReordering(
     const row = rowRef.current;
     rowRef.current = null;
     setFromIndex(null);
-    if (row && !isCanceled) {
+    if (row && row.fromIndex < rowCount && !isCanceled) {
       onDrop(row.fromIndex, getDropIndex(getViewport(), row.top));
     }
   }
@@ -91,7 +91,11 @@ export function useRowReordering(
 
   return {
     gesture,
-    drag: fromIndex === null ? null : { fromIndex, toIndex },
+    // A second finger can delete a row during the drag.
+    drag:
+      fromIndex !== null && fromIndex < rowCount
+        ? { fromIndex, toIndex }
+        : null,
     draggedRowTop,
     listProps: {
       ref: listRef,

@@ -13,30 +13,30 @@ export const editor = {
   hints: {
     checkpoint: {
       title: 'Tap the map to start your route',
-      message: 'Your watch buzzes and takes a split at each checkpoint.',
+      message: 'Your watch buzzes at each checkpoint.',
     },
     waypoint: {
       title: 'Tap the map to add a waypoint',
-      message: 'Waypoints shape the line between your checkpoints.',
+      message: 'Waypoints shape the line.',
     },
     marker: {
       title: 'Tap the map to place a marker',
-      message: 'Markers flag water, views or hazards beside the line.',
+      message: 'Flag water, a view or a hazard.',
     },
     nextPoint: {
       title: 'Tap again for the next point',
-      message:
-        'Hold a point and drag to move it. Hold and let go to delete it.',
+      message: 'Hold a point to drag or delete it.',
     },
     inserting: 'Tap the map to insert points after the highlighted one.',
   },
   location: {
     locate: 'Show my location',
+    position: 'Your location',
     locating: 'Finding your location',
-    denied: 'Location is off. You can still plan a route.',
+    denied: 'Location is off',
     openSettings: 'Open settings',
     notPermitted: {
-      message: 'Location is off',
+      message: 'Location isn’t allowed',
       hint: 'Allow it to see where you are.',
     },
     failed: {
@@ -138,7 +138,7 @@ export const editor = {
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: 'Moved to position {{position}}',
-    hint: 'Drag a handle to reorder. Hold a point to delete it.',
+    hint: 'Drag a handle to reorder. Hold to delete.',
     empty: {
       title: 'No points yet',
       message: 'Tap the map to add the first one.',
