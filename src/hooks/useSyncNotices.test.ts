@@ -15,7 +15,7 @@ it('announces a session that arrived before the app was opened', async () => {
   await renderPhoneApp(phone);
 
   expect(screen.getByText('Session received')).toBeOnTheScreen();
-  expect(screen.getByText('Saved under River Run.')).toBeOnTheScreen();
+  expect(screen.getByText('Saved under “River Run”.')).toBeOnTheScreen();
 });
 
 it('keeps the notice of a restored route when another session follows', async () => {

@@ -1,16 +1,16 @@
 export const sync = {
   sessionReceived: {
     message: 'Session received',
-    hint: 'Saved under {{routeName}}.',
+    hint: 'Saved under “{{routeName}}”.',
   },
   routeRestored: {
     message: 'Route restored',
-    hint: 'Your watch sent a session for {{routeName}}, so the route is back in your list.',
+    hint: '“{{routeName}}” is back because your watch sent a session for it.',
   },
   updateRequired: {
     message: 'Update Waylark on this phone',
     hint: 'Your watch has a newer version. It keeps your sessions until you update.',
   },
   storageFullHint:
-    'Free up some space on this phone to finish syncing. Your watch keeps its sessions until then.',
+    'Free up space on this phone. Your watch keeps its sessions until then.',
 } as const;
