@@ -3,7 +3,7 @@ import { findChromium } from './e2e/support/findChromium';
 
 const HOST = '127.0.0.1';
 const port = Number(process.env.PREVIEW_PORT ?? 5300);
-// Each port has its own directories, so that two runs in one checkout do not interfere.
+// Each port has its own directories, so a run keeps the results of a run on another port.
 const viteOptions = `--outDir ../build/preview-${port} --logLevel error`;
 
 export default defineConfig({

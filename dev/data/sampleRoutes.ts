@@ -8,8 +8,12 @@ export const CONSERVATORY_LOOP: RouteTemplate = {
   loop: true,
   points: [
     { lat: 37.77115, lng: -122.4553, kind: 'checkpoint' },
-    { lat: 37.77165, lng: -122.45528 },
-    { lat: 37.77235, lng: -122.45475 },
+    { lat: 37.77138, lng: -122.45398 },
+    { lat: 37.77155, lng: -122.45235 },
+    { lat: 37.77175, lng: -122.45078 },
+    { lat: 37.77336, lng: -122.4511 },
+    { lat: 37.77294, lng: -122.45435 },
+    { lat: 37.77262, lng: -122.45503 },
     { lat: 37.77362, lng: -122.45608 },
     {
       lat: 37.77403,
@@ -79,8 +83,8 @@ export const BUENA_VISTA_CLIMB: RouteTemplate = {
     { lat: 37.76844, lng: -122.44224 },
     { lat: 37.76838, lng: -122.44158, kind: 'checkpoint', label: 'Summit' },
     {
-      lat: 37.7672,
-      lng: -122.4434,
+      lat: 37.7692,
+      lng: -122.4411,
       kind: 'marker',
       emoji: '📷',
       label: 'City view',

@@ -2,10 +2,10 @@ import type { VectorTileFeature } from '@mapbox/vector-tile';
 import L from 'leaflet';
 import type { MapPoint } from '../../src/domain/geometry/mercator';
 
-export const LABEL_FONT_SIZE = 10;
+export const LABEL_FONT_SIZE = 9;
 const CHARACTER_WIDTH = 0.6 * LABEL_FONT_SIZE;
 const LABEL_MARGIN = 16;
-const MIN_ZOOM_BY_LAYER = { place_label: 13, poi_label: 15, road_label: 16 };
+const MIN_ZOOM_BY_LAYER = { place_label: 13, poi_label: 16, road_label: 16 };
 const MAX_NAME_LENGTH = 24;
 
 /** `x` and `y` count source tiles from the north-west corner of the world. */

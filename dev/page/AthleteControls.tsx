@@ -53,7 +53,7 @@ export function AthleteControls({
         initialValue={initialSpeed}
         onChange={setSpeed}
       />
-      <RadioGroup
+      <RadioGroup<Movement>
         label="Movement"
         options={MOVEMENT_OPTIONS}
         initialValue="follow"

@@ -1,6 +1,6 @@
 import type { FileChooser, Locator } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { DeviceScreen } from './DeviceScreen';
+import { DeviceScreen, measureElement } from './DeviceScreen';
 
 const LONG_PRESS_DURATION_MS = 800;
 
@@ -26,17 +26,6 @@ export class PhoneScreen extends DeviceScreen {
     await element.click({ delay: LONG_PRESS_DURATION_MS });
   }
 
-  async dragElement(element: Locator, offset: { x: number; y: number }) {
-    const { mouse } = this.root.page();
-    await element.hover();
-    const { x, y, width, height } = await measureElement(element);
-    await mouse.down();
-    await mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, {
-      steps: 10,
-    });
-    await mouse.up();
-  }
-
   /** Presses the button that opens the file picker, and chooses `file`. */
   async pickFile(
     buttonName: string | RegExp,
@@ -57,12 +46,4 @@ export class PhoneScreen extends DeviceScreen {
       text: await readFile(await download.path(), 'utf8'),
     };
   }
-}
-
-async function measureElement(element: Locator) {
-  const box = await element.boundingBox();
-  if (box === null) {
-    throw new Error('element is not visible');
-  }
-  return box;
 }

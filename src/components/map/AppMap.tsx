@@ -15,7 +15,7 @@ const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Used until the map has been measured. */
 const ESTIMATED_SIZE: MapSize = { width: 390, height: 640 };
 /** Room for the pins on the edge of a fitted route. */
-const FIT_MARGIN = { horizontal: 36, vertical: 18 };
+const FIT_MARGIN = { horizontal: 44, vertical: 20 };
 
 interface AppMapProps extends MapCameraOptions {
   /** The edges that controls and panels cover. */

@@ -3,7 +3,7 @@ import type { LatLng, MapRegion } from './types';
 
 export const WORLD_REGION: MapRegion = { lat: 20, lng: 0, zoom: 2 };
 /** A single point or a very short route is shown with a few streets around it. */
-export const MAX_FIT_ZOOM = 17;
+const MAX_FIT_ZOOM = 17;
 
 export interface MapSize {
   width: number;

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { type MapPressEvent, type MapType } from 'react-native-maps';
+import MapView, {
+  type MapPressEvent,
+  type MapType,
+  type MarkerPressEvent,
+} from 'react-native-maps';
 import type { MapCanvasProps, MapLayer } from '../../services/MapRenderer';
 import { useTheme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { toPosition, type CoordinateEvent } from './coordinates';
+import { PASSIVE_MARKER_ID } from './GoogleMarker';
 import { createMapStyle } from './mapStyle';
 import { useGoogleCamera } from './useGoogleCamera';
 import { ZoomContext } from './ZoomContext';
@@ -32,6 +37,13 @@ export function GoogleCanvas(props: MapCanvasProps): ReactElement {
     }
   }
 
+  /** Android ignores `tappable`, so a chevron would swallow a tap on the line. */
+  function handleMarkerPress(event: MarkerPressEvent): void {
+    if (event.nativeEvent.id === PASSIVE_MARKER_ID) {
+      reportPress(event);
+    }
+  }
+
   return (
     <MapView
       {...mapProps}
@@ -49,6 +61,7 @@ export function GoogleCanvas(props: MapCanvasProps): ReactElement {
       showsIndoors={false}
       toolbarEnabled={false}
       onPress={handlePress}
+      onMarkerPress={handleMarkerPress}
       // A tap on a place's label raises this event in place of `onPress`.
       onPoiClick={reportPress}
       style={StyleSheet.absoluteFill}

@@ -1,11 +1,24 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type LayoutRectangle } from 'react-native';
+import { Platform, View, type LayoutRectangle } from 'react-native';
 import { Marker, type MapMarker } from 'react-native-maps';
 import type { MapMarkerProps } from '../../services/MapRenderer';
 import { toCoordinate } from './coordinates';
 import { useMarkerDrag } from './useMarkerDrag';
 
+/** The `identifier` of every marker without `onPress`. */
+export const PASSIVE_MARKER_ID = 'passive';
+
 export function GoogleMarker(props: MapMarkerProps): ReactElement {
+  // Android reads `zIndex` and `rotation` only when it creates the marker.
+  const creationKey = [
+    props.zIndex,
+    props.rotationDeg,
+    props.children ? 'view' : 'image',
+  ].join();
+  return <NativeMarker key={creationKey} {...props} />;
+}
+
+function NativeMarker(props: MapMarkerProps): ReactElement {
   const { position, image, appearanceKey, onPress, onDragEnd, children } =
     props;
   const markerRef = useRef<MapMarker>(null);
@@ -21,14 +34,14 @@ export function GoogleMarker(props: MapMarkerProps): ReactElement {
 
   return (
     <Marker
-      // Android would keep the bitmap of a removed view and draw it over the image.
-      key={children ? 'view' : 'image'}
       ref={markerRef}
       coordinate={toCoordinate(position)}
       anchor={props.anchor}
       zIndex={props.zIndex}
       rotation={props.rotationDeg}
-      image={image}
+      // On iOS, `image` is a view and `icon` is the bitmap. Android has only `image`.
+      {...(Platform.OS === 'ios' ? { icon: image } : { image })}
+      identifier={onPress ? undefined : PASSIVE_MARKER_ID}
       accessibilityLabel={props.accessibilityLabel}
       tracksViewChanges={children !== undefined && layout === null}
       tappable={onPress !== undefined}
