@@ -53,11 +53,12 @@ function projectOnSegment(
     toDistanceM,
   );
   const fraction = (pathDistanceM - start.pathDistanceM) / lengthM;
+  const crossEastM = eastM - fraction * segmentEastM;
+  const crossNorthM = northM - fraction * segmentNorthM;
   return {
     pathDistanceM,
-    crossTrackDistanceM: Math.hypot(
-      eastM - fraction * segmentEastM,
-      northM - fraction * segmentNorthM,
+    crossTrackDistanceM: Math.sqrt(
+      crossEastM * crossEastM + crossNorthM * crossNorthM,
     ),
     segmentBearingDeg:
       Math.atan2(segmentEastM, segmentNorthM) / RADIANS_PER_DEGREE,

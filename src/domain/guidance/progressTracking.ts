@@ -8,6 +8,7 @@ import {
   MAX_PROGRESS_JUMP_M,
   ON_ROUTE_DISTANCE_M,
   REACH_RADIUS_M,
+  START_ZONE_LENGTH_M,
 } from './thresholds';
 import type { GuidancePlan } from './types';
 import { findWindowMatch } from './windowMatch';
@@ -146,10 +147,14 @@ function trackBackwardMovement(
     tracking.candidate,
     movement,
   );
+  // Moving backward within the start zone is a walk to the start, not an early return.
+  const hasTurnedBack =
+    extremeDistanceM >= START_ZONE_LENGTH_M &&
+    (isWrongWay || backwardDistanceM >= LEG_CHANGE_DISTANCE_M);
   if (
+    hasTurnedBack &&
     candidate !== null &&
-    candidate.followedDistanceM >= CONFIRMATION_DISTANCE_M &&
-    (isWrongWay || backwardDistanceM >= LEG_CHANGE_DISTANCE_M)
+    candidate.followedDistanceM >= CONFIRMATION_DISTANCE_M
   ) {
     return startTracking(candidate.pathDistanceM, movement);
   }

@@ -105,9 +105,9 @@ function extendProfile(
     return progressProfile;
   }
   const stepM = plan.lengthM / computeProfileStepCount(plan);
+  const advanceM = sample.progressDistanceM - furthest.progressDistanceM;
   const secondsPerMeter =
-    (sample.movingTimeS - furthest.movingTimeS) /
-    (sample.progressDistanceM - furthest.progressDistanceM);
+    advanceM > 0 ? (sample.movingTimeS - furthest.movingTimeS) / advanceM : 0;
   const furthestTimeS = furthest.movingTimeS - departure.movingTimeS;
   const profile = [...progressProfile];
   for (let index = profile.length; index < profileLength; index += 1) {
@@ -130,7 +130,11 @@ export function advanceTiming(
     return {
       ...startTiming(sample),
       lowestDistanceM,
-      checkpointSplits,
+      // A checkpoint beside the start is reached before the clock starts.
+      checkpointSplits: checkpointSplits.map(split => ({
+        ...split,
+        durationS: 0,
+      })),
       splitDistanceM,
     };
   }

@@ -13,6 +13,10 @@ const WINDOW_AHEAD_M = 100;
 const PROGRESS_ERROR_WEIGHT = 0.2;
 const COURSE_ERROR_WEIGHT_M = 10;
 
+/** The part around the expected progress is searched first, since a good match there always wins. */
+const INNER_WINDOW_RADIUS_M = 30;
+const MIN_OUTER_COST = PROGRESS_ERROR_WEIGHT * INNER_WINDOW_RADIUS_M;
+
 export function getMatchingWindow(
   progressDistanceM: number,
   { stepDistanceM }: Movement,
@@ -30,15 +34,24 @@ export function findWindowMatch(
   progressDistanceM: number,
   movement: Movement,
 ): PathProjection | null {
-  const window = getMatchingWindow(progressDistanceM, movement);
   const expectedDistanceM = progressDistanceM + movement.stepDistanceM;
-  return findBestProjection(
-    projectOnPath(plan.path, movement.fix, window),
-    projection =>
-      projection.crossTrackDistanceM +
-      PROGRESS_ERROR_WEIGHT *
-        Math.abs(projection.pathDistanceM - expectedDistanceM) +
-      COURSE_ERROR_WEIGHT_M *
-        (1 - computeCourseAlignment(movement, projection)),
-  );
+  const computeCost = (projection: PathProjection): number =>
+    projection.crossTrackDistanceM +
+    PROGRESS_ERROR_WEIGHT *
+      Math.abs(projection.pathDistanceM - expectedDistanceM) +
+    COURSE_ERROR_WEIGHT_M * (1 - computeCourseAlignment(movement, projection));
+  const findMatch = (limits: ProjectionLimits): PathProjection | null =>
+    findBestProjection(
+      projectOnPath(plan.path, movement.fix, limits),
+      computeCost,
+    );
+
+  const innerMatch = findMatch({
+    fromDistanceM: expectedDistanceM - INNER_WINDOW_RADIUS_M,
+    toDistanceM: expectedDistanceM + INNER_WINDOW_RADIUS_M,
+    maxCrossTrackDistanceM: OFF_ROUTE_DISTANCE_M,
+  });
+  return innerMatch !== null && computeCost(innerMatch) < MIN_OUTER_COST
+    ? innerMatch
+    : findMatch(getMatchingWindow(progressDistanceM, movement));
 }
