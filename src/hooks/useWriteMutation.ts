@@ -8,6 +8,8 @@ interface WriteMutationOptions<Result, Variables> {
   operationName: string;
   mutationFn: (variables: Variables) => Promise<Result>;
   onSuccess?: (result: Result) => void;
+  /** The `topOffset` of the failure toast. */
+  toastTopOffset?: number;
 }
 
 /** Runs a write to the database or the file system. A failure shows "Storage full" and is logged. */
@@ -15,6 +17,7 @@ export function useWriteMutation<Result, Variables = void>({
   operationName,
   mutationFn,
   onSuccess,
+  toastTopOffset,
 }: WriteMutationOptions<Result, Variables>): UseMutationResult<
   Result,
   Error,
@@ -33,6 +36,7 @@ export function useWriteMutation<Result, Variables = void>({
         kind: 'error',
         message: t('common.storageFull'),
         hint: t('common.storageFullHint'),
+        topOffset: toastTopOffset,
       });
     },
   });

@@ -1,16 +1,15 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import RouteOff from 'lucide-react-native/icons/route-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapCursorDot } from '../components/charts/MapCursorDot';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
-import { QueryFallback } from '../components/common/QueryFallback';
 import { MapDetailLayout } from '../components/map/MapDetailLayout';
 import { RouteOverlay } from '../components/map/RouteOverlay';
 import { RouteActionSheet } from '../components/routes/RouteActionSheet';
 import { RouteOverview } from '../components/routes/RouteOverview';
+import { RouteQueryFallback } from '../components/routes/RouteQueryFallback';
 import { RouteSessionList } from '../components/routes/RouteSessionList';
 import { useRouteActions } from '../hooks/useRouteActions';
 import { useRouteDetailQuery } from '../hooks/useRouteDetailQuery';
@@ -24,19 +23,10 @@ export function RouteDetailScreen({
   navigation,
   route: { params },
 }: RouteDetailScreenProps): ReactElement {
-  const { t } = useTranslation();
   const query = useRouteDetailQuery(params.routeId);
   if (!query.data) {
     return (
-      <QueryFallback
-        query={query}
-        missing={{
-          icon: RouteOff,
-          title: t('routes.detail.missing.title'),
-          message: t('routes.detail.missing.message'),
-        }}
-        onBack={() => navigation.goBack()}
-      />
+      <RouteQueryFallback query={query} onBack={() => navigation.goBack()} />
     );
   }
   return (

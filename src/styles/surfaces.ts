@@ -25,3 +25,12 @@ export function getFloatingSurface(theme: Theme): ViewStyle {
     borderWidth: 1,
   };
 }
+
+export function getSheetSurface(theme: Theme): ViewStyle {
+  return {
+    ...getShadow(theme),
+    backgroundColor: theme.colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  };
+}

@@ -8,17 +8,13 @@ import {
 } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  MIN_TOUCH_SIZE,
-  radii,
-  SCREEN_MARGIN,
-  spacing,
-} from '../../styles/metrics';
-import { getShadow } from '../../styles/surfaces';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../styles/metrics';
+import { getSheetSurface } from '../../styles/surfaces';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { AppText } from './AppText';
 import { Scrim } from './Scrim';
+import { SheetHandle } from './SheetHandle';
 import { useBackPress } from './useBackPress';
 import { usePresence } from './usePresence';
 
@@ -113,7 +109,7 @@ function SheetPanel({
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
-              <View style={styles.handle} />
+              <SheetHandle />
               <View style={styles.titleRow}>
                 <AppText
                   role="heading"
@@ -148,21 +144,7 @@ const createStyles = (theme: Theme) =>
       justifyContent: 'flex-end',
       pointerEvents: 'box-none',
     },
-    panel: {
-      ...getShadow(theme),
-      backgroundColor: theme.colors.surface,
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
-      flexShrink: 1,
-    },
-    handle: {
-      alignSelf: 'center',
-      backgroundColor: theme.colors.border,
-      borderRadius: radii.pill,
-      height: 4,
-      marginVertical: spacing.sm,
-      width: 36,
-    },
+    panel: { ...getSheetSurface(theme), flexShrink: 1 },
     titleRow: {
       alignItems: 'center',
       flexDirection: 'row',
