@@ -110,6 +110,17 @@ describe('the map', () => {
     expect(countLinesByColor()).toEqual([0, 1, 0, 0]);
   });
 
+  it('shows the planned line of a pressed column', async () => {
+    await openComparison([...createSessions({}), earlierPathSession]);
+
+    await pressControl(/^Session B/);
+
+    expect(getMapLines(lightPalette.plannedLine)[0]).toContainEqual({
+      lat: 0.01,
+      lng: 0,
+    });
+  });
+
   it('shows every track after a second press', async () => {
     await openComparison(createSessions({}, {}));
     await pressControl(/^Session B/);

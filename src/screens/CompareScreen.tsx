@@ -2,10 +2,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../components/common/QueryFallback';
-import { ComparedTrack } from '../components/compare/ComparedTrack';
+import { CompareMapContent } from '../components/compare/CompareMapContent';
 import { CompareReport } from '../components/compare/CompareReport';
 import { MapDetailLayout } from '../components/map/MapDetailLayout';
-import { RouteOverlay } from '../components/map/RouteOverlay';
 import { getPathLine } from '../domain/routes/routePath';
 import type { Comparison } from '../domain/sessions/comparison';
 import {
@@ -52,30 +51,24 @@ function LoadedComparison({
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const tracksQuery = useComparedTracksQuery(comparison);
   const tracks = tracksQuery.data;
-  const { route } = comparison.samePathSessions.at(0) ?? comparison.sessions[0];
   const fitPositions = useMemo(
-    () => [...getPathLine(route), ...(tracks?.flat(2) ?? [])],
-    [route, tracks],
+    () => [
+      ...comparison.sessions.flatMap(({ route }) => getPathLine(route)),
+      ...(tracks?.flat(2) ?? []),
+    ],
+    [comparison, tracks],
   );
 
   return (
     <MapDetailLayout
       fitPositions={fitPositions}
       mapContent={
-        <>
-          <RouteOverlay route={route} variant="planned" />
-          {tracks?.map(
-            (lines, index) =>
-              (selectedIndex === null || selectedIndex === index) && (
-                <ComparedTrack
-                  key={index}
-                  index={index}
-                  lines={lines}
-                  mapCursor={mapCursor}
-                />
-              ),
-          )}
-        </>
+        <CompareMapContent
+          comparison={comparison}
+          tracks={tracks}
+          selectedIndex={selectedIndex}
+          mapCursor={mapCursor}
+        />
       }
       onBack={onBack}
     >

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TableRow, TableValue } from '../sessions/TableRow';
 import { CompareColumns } from './CompareTable';
 import { SESSION_SYMBOLS } from './sessionSymbols';
+
+/** A row with a longer value, such as "10:59:59", uses smaller type. */
+const MAX_REGULAR_VALUE_LENGTH = 6;
 
 export interface CompareValue {
   sessionIndex: number;
@@ -24,6 +28,9 @@ export function CompareRow({ label, values }: CompareRowProps): ReactElement {
       value: text,
     }),
   );
+  const isCompact = values.some(
+    ({ text }) => text.length > MAX_REGULAR_VALUE_LENGTH,
+  );
   return (
     <TableRow label={[label, ...spokenValues].join(', ')}>
       <CompareColumns
@@ -32,7 +39,7 @@ export function CompareRow({ label, values }: CompareRowProps): ReactElement {
           <TableValue
             adjustsFontSizeToFit
             numberOfLines={1}
-            align="center"
+            style={isCompact && styles.compactValue}
             variant={isFastest ? 'bodyStrong' : 'body'}
             color={isFastest ? 'accentText' : 'text'}
           >
@@ -43,3 +50,7 @@ export function CompareRow({ label, values }: CompareRowProps): ReactElement {
     </TableRow>
   );
 }
+
+const styles = StyleSheet.create({
+  compactValue: { fontSize: 13, letterSpacing: -0.5 },
+});

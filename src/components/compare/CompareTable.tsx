@@ -7,14 +7,14 @@ import {
 } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/metrics';
-import { TableLabel } from '../sessions/TableRow';
+import { AppText } from '../common/AppText';
 
 /** Holds "10:59:59" at the default font size. */
-const COLUMN_WIDTH = 72;
-const MIN_LABEL_WIDTH = 96;
+const MIN_COLUMN_WIDTH = 72;
+const LABEL_WIDTH = 96;
 
 /** Null when the columns need the whole width, and each label goes above its values. */
-const ColumnWidthContext = createContext<number | null>(null);
+const LabelWidthContext = createContext<number | null>(null);
 
 interface CompareTableProps {
   columnCount: number;
@@ -28,17 +28,18 @@ export function CompareTable({
 }: CompareTableProps): ReactElement {
   const [width, setWidth] = useState(0);
   const fontScale = PixelRatio.getFontScale();
-  const columnWidth = (width - MIN_LABEL_WIDTH * fontScale) / columnCount;
+  const hasLabelColumn =
+    width >= (LABEL_WIDTH + columnCount * MIN_COLUMN_WIDTH) * fontScale;
   return (
     <View
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.table}
     >
-      <ColumnWidthContext
-        value={columnWidth >= COLUMN_WIDTH * fontScale ? columnWidth : null}
+      <LabelWidthContext
+        value={hasLabelColumn ? LABEL_WIDTH * fontScale : null}
       >
         {children}
-      </ColumnWidthContext>
+      </LabelWidthContext>
     </View>
   );
 }
@@ -52,34 +53,33 @@ export function CompareColumns({
   label,
   cells,
 }: CompareColumnsProps): ReactElement {
-  const width = useContext(ColumnWidthContext);
-  const isStacked = width === null;
+  const labelWidth = useContext(LabelWidthContext);
+  const hasLabelColumn = labelWidth !== null;
   return (
-    <View style={styles.columns}>
-      {label !== undefined && (
-        <TableLabel style={isStacked ? styles.stackedLabel : styles.label}>
-          {label}
-        </TableLabel>
-      )}
-      {cells.map((cell, index) => (
-        <View key={index} style={isStacked ? styles.stackedCell : { width }}>
-          {cell}
-        </View>
-      ))}
+    <View style={[styles.container, hasLabelColumn && styles.row]}>
+      <View style={[styles.label, { width: labelWidth }]}>
+        {label !== undefined && (
+          <AppText variant="caption" color="mutedText">
+            {label}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.row, hasLabelColumn && styles.remainingWidth]}>
+        {cells.map((cell, index) => (
+          <View key={index} style={styles.cell}>
+            {cell}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   table: { gap: spacing.sm },
-  columns: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    rowGap: 2,
-    width: '100%',
-  },
-  label: { alignSelf: 'center' },
-  stackedLabel: { flexBasis: '100%' },
-  stackedCell: { flex: 1 },
+  container: { rowGap: 2, width: '100%' },
+  row: { flexDirection: 'row' },
+  label: { justifyContent: 'center' },
+  remainingWidth: { flex: 1 },
+  cell: { alignItems: 'center', flex: 1 },
 });

@@ -7,13 +7,18 @@ import { MAX_COMPARED_SESSION_COUNT } from '../../domain/sessions/sessionSummary
 import type { MapCursorStore } from '../../stores/mapCursorStore';
 import { useTheme } from '../../styles/theme';
 import { CENTER_ANCHOR, zIndexes } from '../map/mapConstants';
-import { TrackLine } from '../map/TrackLine';
 import { SessionLetter } from './SessionLetter';
 import { SESSION_SYMBOLS } from './sessionSymbols';
+
+const TOP_TRACK_WIDTH = 3;
+/** Tracks of one route overlap, so each is wider than the one above it and shows on both sides. */
+const TRACK_WIDTH_STEP = 3.5;
 
 interface ComparedTrackProps {
   index: number;
   lines: LatLng[][];
+  /** The number of tracks that are drawn above this one. */
+  coveringTrackCount: number;
   mapCursor: MapCursorStore;
 }
 
@@ -21,16 +26,24 @@ interface ComparedTrackProps {
 export function ComparedTrack({
   index,
   lines,
+  coveringTrackCount,
   mapCursor,
 }: ComparedTrackProps): ReactElement {
+  const { Polyline } = useRuntime().mapRenderer;
   const color = useTheme().colors.trackColors[index];
   const vertices = lines.flat();
-  // Tracks of one route overlap, so each letter is on a different part of its track.
+  // Each letter is on a different part of its track, so that none covers another.
   const fraction = (index + 0.5) / MAX_COMPARED_SESSION_COUNT;
   return (
     <>
       {lines.map((line, lineIndex) => (
-        <TrackLine key={lineIndex} positions={line} color={color} />
+        <Polyline
+          key={lineIndex}
+          positions={line}
+          color={color}
+          width={TOP_TRACK_WIDTH + coveringTrackCount * TRACK_WIDTH_STEP}
+          zIndex={zIndexes.trackLine + index}
+        />
       ))}
       <LetterMarker
         index={index}
@@ -41,7 +54,10 @@ export function ComparedTrack({
   );
 }
 
-interface LetterMarkerProps extends Omit<ComparedTrackProps, 'lines'> {
+interface LetterMarkerProps extends Pick<
+  ComparedTrackProps,
+  'index' | 'mapCursor'
+> {
   defaultPosition: LatLng | undefined;
 }
 

@@ -78,6 +78,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     header: {
       alignItems: 'center',
+      alignSelf: 'stretch',
       borderRadius: radii.input,
       flexGrow: 1,
       gap: spacing.xs,

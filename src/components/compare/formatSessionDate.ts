@@ -1,13 +1,13 @@
 import type { ComparedSession } from '../../domain/sessions/comparison';
-import { getStartTime } from '../../domain/sessions/sessionTimes';
+import {
+  getStartTime,
+  MAX_YEARLESS_SPAN_DAYS,
+} from '../../domain/sessions/sessionTimes';
 import {
   countCalendarDays,
   getWallClockDate,
 } from '../../domain/units/localTime';
 import { formatLocalTime } from '../../i18n/dateFormats';
-
-/** Between sessions further apart than this, the day and month do not imply the year. */
-const MAX_YEARLESS_SPAN_DAYS = 180;
 
 /** The day and month, followed by the year and the start time where `sessions` need them. */
 export function formatSessionDate(

@@ -11,8 +11,10 @@ import { countCalendarDays } from '../../domain/units/localTime';
 import { formatLocalTime } from '../../i18n/dateFormats';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
+import { spacing } from '../../styles/metrics';
 import { TitledCard } from '../charts/TitledCard';
-import { TableLabel, TableRow, TableValue } from './TableRow';
+import { AppText } from '../common/AppText';
+import { TableRow, TableValue } from './TableRow';
 
 export function SessionFactsCard({
   session,
@@ -71,7 +73,9 @@ function Fact({
 }): ReactElement {
   return (
     <TableRow label={`${label} ${value}`}>
-      <TableLabel>{label}</TableLabel>
+      <AppText variant="caption" color="mutedText">
+        {label}
+      </AppText>
       <TableValue style={styles.value}>{value}</TableValue>
     </TableRow>
   );
@@ -87,5 +91,5 @@ function formatEndTime(session: Session): string {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '75%' },
+  value: { flex: 1, marginLeft: spacing.md },
 });

@@ -4,9 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
-import { getEndTime, getStartTime } from '../../domain/sessions/sessionTimes';
+import {
+  getEndTime,
+  getStartTime,
+  MAX_YEARLESS_SPAN_DAYS,
+} from '../../domain/sessions/sessionTimes';
 import { formatDuration } from '../../domain/units/duration';
-import { getWallClockDate } from '../../domain/units/localTime';
+import { countCalendarDays } from '../../domain/units/localTime';
 import { formatLocalTime } from '../../i18n/dateFormats';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
@@ -76,9 +80,9 @@ function SessionTitle({
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const startTime = getStartTime(session);
-  const isCurrentYear =
-    getWallClockDate(startTime).getUTCFullYear() ===
-    getWallClockDate(getDeviceLocalTime(clock)).getUTCFullYear();
+  const isRecent =
+    countCalendarDays(startTime, getDeviceLocalTime(clock)) <=
+    MAX_YEARLESS_SPAN_DAYS;
   const timeRange = t('sessions.detail.timeRange', {
     startTime: formatLocalTime(startTime, 'time'),
     endTime: formatLocalTime(getEndTime(session), 'time'),
@@ -90,7 +94,7 @@ function SessionTitle({
         <AppText role="heading" variant="heading">
           {formatLocalTime(
             startTime,
-            isCurrentYear ? 'longWeekday' : 'dayMonthYear',
+            isRecent ? 'longWeekday' : 'dayMonthYear',
           )}
         </AppText>
         {isBest && <SessionBadge kind="best" />}

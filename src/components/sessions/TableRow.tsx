@@ -25,21 +25,6 @@ export function TableRow({
   );
 }
 
-export function TableLabel({
-  style,
-  ...textProps
-}: AppTextProps): ReactElement {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <AppText
-      variant="caption"
-      color="mutedText"
-      style={[styles.label, style]}
-      {...textProps}
-    />
-  );
-}
-
 export function TableValue({
   style,
   ...textProps
@@ -58,6 +43,5 @@ const createStyles = ({ colors }: Theme) =>
       marginTop: 2,
       paddingTop: 10,
     },
-    label: { flexBasis: 0, flexGrow: 1 },
     value: { fontVariant: ['tabular-nums'] },
   });

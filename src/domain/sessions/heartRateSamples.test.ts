@@ -33,6 +33,18 @@ it('leaves a gap where the heart rate is missing', () => {
   ]);
 });
 
+it('plots a reading once although the following fixes repeat it', () => {
+  const readings = [150, 150, 150, 150, 150, 154].map((hr, timeS) => ({
+    timeS,
+    hr,
+  }));
+
+  expect(buildSeries(5, readings)).toEqual([
+    [0, 150],
+    [5, 154],
+  ]);
+});
+
 it('breaks the line at a pause and gives the pause no time', () => {
   const series = buildSeries(1, [
     { timeS: 0, hr: 150 },

@@ -3,6 +3,8 @@ import type { Session, TrackPoint } from './types';
 
 /** Heart rate is stored with each fix, so a longer time without fixes is a gap in the chart. */
 const MAX_SAMPLE_INTERVAL_S = 60;
+/** Fixes repeat a sensor reading for this long. Plotting the repeats would draw steps. */
+const SENSOR_INTERVAL_S = 5;
 
 /** Heart rate over moving seconds. A pause takes no time and breaks the line. */
 export function buildHeartRateSamples(
@@ -35,7 +37,13 @@ function listSamplesFromFirstFix(track: readonly TrackPoint[]): ChartSample[] {
       samples.push({ x: movingTimeS, y: null, position: point });
     }
     movingTimeS += isNewSegment ? 0 : intervalS;
-    samples.push({ x: movingTimeS, y: point.hr, position: point });
+    const previousSample = samples.at(-1);
+    const isRepeat =
+      previousSample?.y === point.hr &&
+      movingTimeS - previousSample.x < SENSOR_INTERVAL_S;
+    if (!isRepeat) {
+      samples.push({ x: movingTimeS, y: point.hr, position: point });
+    }
     previousTimeMs = timeMs;
     previousSegmentIndex = point.segmentIndex;
   }
