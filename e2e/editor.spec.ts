@@ -19,6 +19,14 @@ async function drawRoute(page: Page) {
   return { phone, summary, initialText: (await summary.textContent()) ?? '' };
 }
 
+/** A loop with more points than the list can show. The last one is the marker "Water". */
+async function openSampleRoute(page: Page) {
+  const { phone } = await openPreview(page);
+  await phone.pressControl(/Conservatory Loop/);
+  await phone.pressControl('Edit');
+  return phone;
+}
+
 test('dragging a pin updates the distance before the release', async ({
   page,
 }) => {
@@ -93,9 +101,7 @@ test('dragging a handle reorders the points', async ({ page }) => {
 test('a row held at the bottom edge scrolls to the end of the list', async ({
   page,
 }) => {
-  const { phone } = await openPreview(page);
-  await phone.pressControl(/Conservatory Loop/);
-  await phone.pressControl('Edit');
+  const phone = await openSampleRoute(page);
   await phone.pressControl('Point list');
   const lastRow = getPointRows(phone).filter({ hasText: 'Water' });
 
@@ -105,4 +111,18 @@ test('a row held at the bottom edge scrolls to the end of the list', async ({
   await page.mouse.up();
 
   await expect(getPointRows(phone).last()).toContainText('Checkpoint');
+});
+
+test('the point list opens at the point that was edited last', async ({
+  page,
+}) => {
+  const phone = await openSampleRoute(page);
+  await phone.getPin('Water').click();
+  await phone.pressControl('Done');
+
+  await phone.pressControl('Point list');
+
+  await expect(
+    getPointRows(phone).filter({ hasText: 'Water' }),
+  ).toBeInViewport();
 });

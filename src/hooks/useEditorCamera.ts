@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, type RefObject } from 'react';
+import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { AppMapCamera } from '../components/map/useMapCamera';
 import { useSettingsStore } from '../context/SettingsContext';
 import { WORLD_REGION } from '../domain/geometry/cameraFit';
@@ -23,13 +23,14 @@ export interface EditorCamera {
 
 /** Starts on the last viewed region, and stores the region when the screen closes. */
 export function useEditorCamera(): EditorCamera {
-  const initialRegion = useSettingsStore(
+  const savedRegion = useSettingsStore(
     state => state.settings.lastMapRegion ?? WORLD_REGION,
   );
+  const [initialRegion] = useState(savedRegion);
   const cameraRef = useRef<AppMapCamera>(null);
   const regionRef = useRef(initialRegion);
   const hasInteractedRef = useRef(false);
-  useRegionSaving(regionRef, initialRegion);
+  useRegionSaving(regionRef, savedRegion);
 
   return useMemo(() => {
     function markInteraction(): void {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useRouteDraftStore } from '../context/RouteDraftContext';
 import type { LatLng } from '../domain/geometry/types';
@@ -45,6 +45,8 @@ export function useRouteEditor(isNewRoute: boolean): RouteEditorState {
       }
     },
   });
+
+  useInsertionCentering(insertion.precedingPointId, camera);
 
   function openPanel(nextPanel: EditorPanel): void {
     if (nextPanel !== 'search') {
@@ -101,4 +103,21 @@ export function useRouteEditor(isNewRoute: boolean): RouteEditorState {
       insertion.startInsertion(precedingPointId);
     },
   };
+}
+
+/** Centers the highlighted point once its sheet has closed, clear of the insertion banner. */
+function useInsertionCentering(
+  precedingPointId: string | null,
+  camera: EditorCamera,
+): void {
+  const store = useRouteDraftStore();
+  const isInserting = precedingPointId !== null;
+  const centerPoint = useEffectEvent(() => {
+    const { points } = store.getState().geometry;
+    const point = points.find(({ id }) => id === precedingPointId);
+    if (point) {
+      camera.panToPosition(point);
+    }
+  });
+  useEffect(() => centerPoint(), [isInserting]);
 }

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
 import { useShowToast } from '../components/common/ToastProvider';
+import { CONTROL_ROW_HEIGHT } from '../components/editor/editorMetrics';
 import { useRouteDraft } from '../context/RouteDraftContext';
 import { useRuntime } from '../context/RuntimeContext';
 import { areDraftsEqual } from '../domain/routes/routeVersions';
@@ -38,6 +39,7 @@ export function useRouteSaving(routeId: string | undefined): RouteSaving {
 
   const mutation = useWriteMutation({
     operationName: 'Route save',
+    toastTopOffset: CONTROL_ROW_HEIGHT,
     mutationFn: async (): Promise<Route> =>
       routeId === undefined
         ? (await saveNewRoutes(runtime, [draft]))[0]

@@ -1,8 +1,7 @@
-import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '../components/common/QueryFallback';
 import { RouteEditor } from '../components/editor/RouteEditor';
+import { RouteQueryFallback } from '../components/routes/RouteQueryFallback';
 import { RouteDraftProvider } from '../context/RouteDraftContext';
 import { useRuntime } from '../context/RuntimeContext';
 import { useRouteQuery } from '../hooks/useRouteQuery';
@@ -46,20 +45,9 @@ function SavedRouteEditor({
   routeId,
   onClose,
 }: SavedRouteEditorProps): ReactElement {
-  const { t } = useTranslation();
   const query = useRouteQuery(routeId);
   if (!query.data) {
-    return (
-      <QueryFallback
-        query={query}
-        missing={{
-          icon: RouteOff,
-          title: t('routes.detail.missing.title'),
-          message: t('routes.detail.missing.message'),
-        }}
-        onBack={onClose}
-      />
-    );
+    return <RouteQueryFallback query={query} onBack={onClose} />;
   }
   return (
     <RouteDraftProvider initialDraft={query.data}>

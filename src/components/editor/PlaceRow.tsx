@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../services/PlaceSearch';
 import { spacing } from '../../styles/metrics';
+import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { IconDisc } from '../common/IconDisc';
 import { ListRow } from '../common/ListRow';

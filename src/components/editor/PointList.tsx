@@ -19,6 +19,8 @@ import { useRowReordering } from './useRowReordering';
 
 /** The rows that are shown above the initial point. */
 const LEADING_ROW_COUNT = 2;
+/** Enough rows to overflow the sheet on any screen. */
+const SCROLLABLE_ROW_COUNT = 10;
 
 interface PointListProps {
   /** The list opens scrolled to this point. */
@@ -44,9 +46,7 @@ export function PointList({
     items.length,
     handleReorder,
   );
-  const [initialIndex] = useState(() =>
-    items.findIndex(({ point }) => point.id === initialPointId),
-  );
+  const [initialIndex] = useState(() => getScrollIndex(items, initialPointId));
 
   return (
     <View style={styles.container}>
@@ -54,7 +54,7 @@ export function PointList({
         {...listProps}
         data={items}
         windowSize={5}
-        initialScrollIndex={Math.max(0, initialIndex - LEADING_ROW_COUNT)}
+        initialScrollIndex={Math.min(initialIndex, items.length - 1)}
         keyExtractor={({ point }: ListedPoint) => point.id}
         getItemLayout={(_, index) => ({
           index,
@@ -100,6 +100,14 @@ function listPoints(route: RouteGeometry): ListedPoint[] {
     role: roles[index],
     path,
   }));
+}
+
+/** A FlatList that is too short to scroll never renders the rows before its initial index. */
+function getScrollIndex(items: ListedPoint[], pointId?: string): number {
+  const index = items.findIndex(({ point }) => point.id === pointId);
+  return items.length < SCROLLABLE_ROW_COUNT
+    ? 0
+    : Math.max(0, index - LEADING_ROW_COUNT);
 }
 
 const createStyles = (theme: Theme) =>

@@ -104,6 +104,16 @@ it('returns to the list after editing a point', async () => {
   expect(getRow('Point B')).toHaveTextContent(/Checkpoint/);
 });
 
+it('shows every row of a short list after its last point was edited', async () => {
+  const lastPoint = createWaypoint({ label: 'Point D' });
+  await openPointList({ points: [...points, lastPoint] });
+  await pressControl('Point D');
+
+  await pressControl('Done');
+
+  expect(listRowTitles()).toEqual(['Point A', 'Point B', 'Point C', 'Point D']);
+});
+
 it('renders only the first rows of 500 points', async () => {
   const manyPoints = Array.from({ length: 500 }, (_, index) =>
     createWaypoint({ lng: index / 1000, label: `Point ${index}` }),

@@ -16,12 +16,13 @@ import {
   SCREEN_MARGIN,
   spacing,
 } from '../../styles/metrics';
-import { getShadow } from '../../styles/surfaces';
+import { getSheetSurface } from '../../styles/surfaces';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PressableSurface } from '../common/PressableSurface';
+import { SheetHandle } from '../common/SheetHandle';
 import { TextField } from '../common/TextField';
 import { getPanelBottomPadding } from './editorMetrics';
 import { PointKindControl } from './PointKindControl';
@@ -56,7 +57,7 @@ export function RoutePanel({
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={[styles.panel, { paddingBottom }]}>
-        <View style={styles.handle} />
+        <SheetHandle />
         <PointKindControl
           label={t('editor.newPointKind')}
           value={kind}
@@ -96,23 +97,8 @@ export function RoutePanel({
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    panel: {
-      ...getShadow(theme),
-      backgroundColor: theme.colors.surface,
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
-      gap: spacing.md,
-      paddingHorizontal: SCREEN_MARGIN,
-      paddingTop: spacing.sm,
-    },
-    handle: {
-      alignSelf: 'center',
-      backgroundColor: theme.colors.border,
-      borderRadius: radii.pill,
-      height: 4,
-      width: 36,
-    },
-    row: { flexDirection: 'row', gap: spacing.sm },
+    panel: { ...getSheetSurface(theme), paddingHorizontal: SCREEN_MARGIN },
+    row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
     nameField: { flex: 1 },
     button: {
       alignItems: 'center',

@@ -9,7 +9,7 @@ export const CONTROL_ROW_HEIGHT = MIN_TOUCH_SIZE + spacing.md;
 export const POINT_ROW_HEIGHT = 64;
 
 /** `RoutePanel` without its bottom padding. It does not grow with the font scale. */
-const PANEL_CONTENT_HEIGHT = 128;
+const PANEL_CONTENT_HEIGHT = 124;
 
 export function getPanelBottomPadding(insets: EdgeInsets): number {
   return Math.max(insets.bottom, spacing.lg);
