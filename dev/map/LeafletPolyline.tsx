@@ -9,6 +9,7 @@ const OVERLAY_PANE_Z_INDEX = 400;
 export function LeafletPolyline({
   positions,
   color,
+  opacity = 1,
   width,
   zIndex,
 }: MapPolylineProps): null {
@@ -23,12 +24,13 @@ export function LeafletPolyline({
     const polyline = L.polyline(unwrapLine(positions, map.getCenter().lng), {
       pane,
       color,
+      opacity,
       weight: width,
       interactive: false,
       smoothFactor: 0.5,
     }).addTo(map);
     return () => void polyline.remove();
-  }, [map, positions, color, width, zIndex]);
+  }, [map, positions, color, opacity, width, zIndex]);
 
   return null;
 }

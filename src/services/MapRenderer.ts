@@ -32,7 +32,9 @@ export interface MapCanvasProps {
 
 export interface MapPolylineProps {
   positions: readonly LatLng[];
+  /** #RRGGBB. */
   color: string;
+  opacity?: number;
   width: number;
   zIndex: number;
 }

@@ -8,7 +8,8 @@ import { RouteChevrons } from './RouteChevrons';
 
 const LINE_WIDTH = 5;
 const CASING_WIDTH = 8;
-const PLANNED_LINE_WIDTH = 8;
+const PLANNED_LINE_WIDTH = 9;
+const PLANNED_LINE_OPACITY = 0.6;
 
 export interface RouteLineProps {
   route: RouteGeometry;
@@ -30,6 +31,7 @@ export const RouteLine = memo(
         <Polyline
           positions={line}
           color={colors.plannedLine}
+          opacity={PLANNED_LINE_OPACITY}
           width={PLANNED_LINE_WIDTH}
           zIndex={zIndexes.plannedLine}
         />

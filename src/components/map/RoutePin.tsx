@@ -24,12 +24,17 @@ export interface RoutePinHandlers {
 
 /** The role is spread into primitive props, so that `memo` compares it by value. */
 type RoutePinProps = PointRole &
-  RoutePinHandlers & { point: DraftPoint; isSelected: boolean };
+  RoutePinHandlers & {
+    point: DraftPoint;
+    isSelected: boolean;
+    isLabelVisible: boolean;
+  };
 
 export const RoutePin = memo(
   ({
     point,
     isSelected,
+    isLabelVisible,
     onPress,
     onDrag,
     onDragEnd,
@@ -41,6 +46,7 @@ export const RoutePin = memo(
     const { colors, isDark } = useTheme();
     const images = useMarkerImages();
     const { id, emoji, label } = point;
+    const visibleLabel = isLabelVisible ? label : null;
     const markerProps = {
       position: point,
       anchor: role.type === 'marker' ? MARKER_PILL_ANCHOR : CENTER_ANCHOR,
@@ -58,10 +64,20 @@ export const RoutePin = memo(
     return (
       <Marker
         {...markerProps}
-        appearanceKey={JSON.stringify([role, emoji, label, isSelected, isDark])}
+        appearanceKey={JSON.stringify([
+          role,
+          emoji,
+          visibleLabel,
+          isSelected,
+          isDark,
+        ])}
       >
         {role.type === 'marker' ? (
-          <MarkerPill emoji={emoji} label={label} isSelected={isSelected} />
+          <MarkerPill
+            emoji={emoji}
+            label={visibleLabel}
+            isSelected={isSelected}
+          />
         ) : (
           <View style={styles.touchArea}>
             {isSelected && <Halo color={colors.routeLine} />}

@@ -60,6 +60,23 @@ it('draws a marker with its emoji and label', async () => {
   expect(screen.getByLabelText('Water')).toHaveTextContent('💧Water');
 });
 
+it.each([
+  { zoom: 13, expectedText: '💧' },
+  { zoom: 17, expectedText: '💧Water' },
+])(
+  'shows "$expectedText" at zoom $zoom for a marker 300 m from another',
+  async ({ zoom, expectedText }) => {
+    const markers = [
+      createMarker({ label: 'Water' }),
+      createMarker(createPosition(300, 0)),
+    ];
+
+    await renderWithMap(createMap(markers, zoom));
+
+    expect(screen.getByLabelText('Water')).toHaveTextContent(expectedText);
+  },
+);
+
 it('reports a drag with the id of its point', async () => {
   const point = createCheckpoint();
   await renderWithMap(createMap([point], 16));

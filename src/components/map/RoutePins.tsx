@@ -6,7 +6,10 @@ import {
   type RoutePointKind,
 } from '../../domain/routes/types';
 import { RoutePin, type RoutePinHandlers } from './RoutePin';
-import { selectVisiblePoints } from './selectVisiblePoints';
+import {
+  selectLabelledMarkers,
+  selectVisiblePoints,
+} from './selectVisiblePoints';
 import { useMapViewport } from './useMapViewport';
 
 interface RoutePinsProps extends RoutePinHandlers {
@@ -25,10 +28,8 @@ export function RoutePins({
 }: RoutePinsProps): ReactNode {
   const viewport = useMapViewport();
   const roles = assignPointRoles(route);
-  const visiblePoints = selectVisiblePoints(
-    route.points.filter(point => kinds.includes(point.kind)),
-    viewport,
-  );
+  const visiblePoints = selectVisiblePoints(route.points, kinds, viewport);
+  const labelledMarkers = selectLabelledMarkers(visiblePoints, viewport);
 
   return route.points.map((point, index) => {
     const role = roles[index];
@@ -40,6 +41,7 @@ export function RoutePins({
           key={point.id}
           point={point}
           isSelected={isSelected}
+          isLabelVisible={isSelected || labelledMarkers.has(point)}
           {...role}
           {...handlers}
         />

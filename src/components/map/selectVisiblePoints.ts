@@ -1,24 +1,39 @@
 import {
+  selectIsolatedPositions,
   thinPositions,
   type MapViewport,
 } from '../../domain/geometry/mapViewport';
-import type { DraftPoint } from '../../domain/routes/types';
+import type { DraftPoint, RoutePointKind } from '../../domain/routes/types';
 
-const WAYPOINT_CELL_SIZE = 20;
-const VIEW_PIN_CELL_SIZE = 64;
-/** Checkpoints and markers are view markers, and hundreds of those stutter on Android. */
-const MAX_UNTHINNED_VIEW_PIN_COUNT = 40;
+/** A few checkpoints or markers are always drawn. Hundreds of view markers stutter on Android. */
+const THINNING_BY_KIND = {
+  waypoint: { maxUnthinnedCount: 0, cellSize: 20 },
+  checkpoint: { maxUnthinnedCount: 40, cellSize: 64 },
+  marker: { maxUnthinnedCount: 6, cellSize: 64 },
+};
+const LABEL_CLEARANCE = { width: 170, height: 64 };
 
 export function selectVisiblePoints(
   points: readonly DraftPoint[],
+  kinds: readonly RoutePointKind[],
   viewport: MapViewport,
 ): Set<DraftPoint> {
-  const waypoints = points.filter(point => point.kind === 'waypoint');
-  const viewPins = points.filter(point => point.kind !== 'waypoint');
-  return new Set([
-    ...thinPositions(waypoints, viewport, WAYPOINT_CELL_SIZE),
-    ...(viewPins.length > MAX_UNTHINNED_VIEW_PIN_COUNT
-      ? thinPositions(viewPins, viewport, VIEW_PIN_CELL_SIZE)
-      : viewPins),
-  ]);
+  return new Set(
+    kinds.flatMap(kind => {
+      const { maxUnthinnedCount, cellSize } = THINNING_BY_KIND[kind];
+      const kindPoints = points.filter(point => point.kind === kind);
+      return kindPoints.length > maxUnthinnedCount
+        ? thinPositions(kindPoints, viewport, cellSize)
+        : kindPoints;
+    }),
+  );
+}
+
+/** The markers with room for a label. The others show only their emoji. */
+export function selectLabelledMarkers(
+  visiblePoints: Set<DraftPoint>,
+  viewport: MapViewport,
+): Set<DraftPoint> {
+  const markers = [...visiblePoints].filter(point => point.kind === 'marker');
+  return new Set(selectIsolatedPositions(markers, viewport, LABEL_CLEARANCE));
 }

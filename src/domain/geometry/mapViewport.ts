@@ -46,14 +46,36 @@ export function thinPositions<Position extends LatLng>(
 ): Position[] {
   const positionsByCell = new Map<string, Position>();
   for (const position of positions) {
-    const point = projectToMap(
-      unwrapPosition(position, viewport.centerLng),
-      viewport.zoom,
-    );
+    const point = projectToViewport(position, viewport);
     const cellKey = `${Math.floor(point.x / cellSize)},${Math.floor(point.y / cellSize)}`;
     if (isInViewport(point, viewport) && !positionsByCell.has(cellKey)) {
       positionsByCell.set(cellKey, position);
     }
   }
   return [...positionsByCell.values()];
+}
+
+/** Keeps those of `positions` that have no other within `clearance` on screen. */
+export function selectIsolatedPositions<Position extends LatLng>(
+  positions: readonly Position[],
+  viewport: MapViewport,
+  clearance: MapSize,
+): Position[] {
+  const points = positions.map(position =>
+    projectToViewport(position, viewport),
+  );
+  const areNeighbors = (first: MapPoint, second: MapPoint): boolean =>
+    first !== second &&
+    Math.abs(first.x - second.x) < clearance.width &&
+    Math.abs(first.y - second.y) < clearance.height;
+  return positions.filter(
+    (_, index) => !points.some(point => areNeighbors(point, points[index])),
+  );
+}
+
+function projectToViewport(
+  position: LatLng,
+  { centerLng, zoom }: MapViewport,
+): MapPoint {
+  return projectToMap(unwrapPosition(position, centerLng), zoom);
 }

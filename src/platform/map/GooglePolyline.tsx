@@ -6,6 +6,7 @@ import { toCoordinate } from './coordinates';
 export function GooglePolyline({
   positions,
   color,
+  opacity = 1,
   width,
   zIndex,
 }: MapPolylineProps): ReactElement | null {
@@ -14,10 +15,13 @@ export function GooglePolyline({
   if (coordinates.length < 2) {
     return null;
   }
+  const alphaHex = Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
   return (
     <Polyline
       coordinates={coordinates}
-      strokeColor={color}
+      strokeColor={color + alphaHex}
       strokeWidth={width}
       lineCap="round"
       lineJoin="round"

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, type ReactNode } from 'react';
-import type * as React from 'react';
 import { Platform, Text } from 'react-native';
+import { nativeCommands } from '../../../test/fakes/fakeNativeMaps';
 import type {
   MapCamera,
   MapCanvasProps,
@@ -9,29 +9,9 @@ import type {
 } from '../../services/MapRenderer';
 import { googleMapRenderer } from './googleMapRenderer';
 
-const mockCommands = {
-  setCamera: jest.fn(),
-  animateCamera: jest.fn(),
-  getCamera: jest.fn(),
-  redraw: jest.fn(),
-  setCoordinates: jest.fn(),
-};
-
-jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } =
-    jest.requireActual<typeof React>('react');
-  const createNativeView = (testID: string) =>
-    function NativeView({ ref, ...props }: { ref: React.Ref<unknown> }) {
-      useImperativeHandle(ref, () => mockCommands);
-      return createElement('View', { testID, ...props });
-    };
-  return {
-    __esModule: true,
-    default: createNativeView('map'),
-    Marker: createNativeView('marker'),
-    Polyline: createNativeView('polyline'),
-  };
-});
+jest.mock('react-native-maps', () =>
+  jest.requireActual<object>('../../../test/fakes/fakeNativeMaps'),
+);
 
 const { Canvas, Marker, Polyline } = googleMapRenderer;
 /** At zoom 16 the world is 2^24 points wide. */
@@ -108,7 +88,7 @@ describe('Canvas', () => {
 
     fireNativeEvent('map', 'mapReady');
 
-    expect(mockCommands.setCamera.mock.calls).toEqual([[TARGET_CAMERA]]);
+    expect(nativeCommands.setCamera.mock.calls).toEqual([[TARGET_CAMERA]]);
   });
 
   it('animates a camera move once the map is ready', () => {
@@ -118,14 +98,14 @@ describe('Canvas', () => {
 
     cameraRef.current?.moveToRegion(TARGET_REGION, { isAnimated: true });
 
-    expect(mockCommands.animateCamera).toHaveBeenCalledWith(TARGET_CAMERA, {
+    expect(nativeCommands.animateCamera).toHaveBeenCalledWith(TARGET_CAMERA, {
       duration: 250,
     });
   });
 
   it('reports the camera after a gesture', async () => {
     const onRegionChange = jest.fn();
-    mockCommands.getCamera.mockResolvedValue(TARGET_CAMERA);
+    nativeCommands.getCamera.mockResolvedValue(TARGET_CAMERA);
     render(createMap(null, { onRegionChange }));
 
     fireEvent(
@@ -208,11 +188,11 @@ describe('Marker', () => {
     ({ change, expectedCount }) => {
       render(createMapWithMarker());
       layOutMarker();
-      mockCommands.redraw.mockClear();
+      nativeCommands.redraw.mockClear();
 
       screen.rerender(createMapWithMarker(change));
 
-      expect(mockCommands.redraw).toHaveBeenCalledTimes(expectedCount);
+      expect(nativeCommands.redraw).toHaveBeenCalledTimes(expectedCount);
     },
   );
 
@@ -247,7 +227,7 @@ describe('Marker', () => {
 
     dragMarker([40]);
 
-    expect(mockCommands.setCoordinates).toHaveBeenCalledWith({
+    expect(nativeCommands.setCoordinates).toHaveBeenCalledWith({
       latitude: 0,
       longitude: 0,
     });
