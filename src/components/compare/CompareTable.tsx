@@ -10,8 +10,10 @@ import { spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 
 /** Holds "10:59:59" at the default font size. */
-const MIN_COLUMN_WIDTH = 72;
+const MIN_COLUMN_WIDTH = 66;
 const LABEL_WIDTH = 96;
+/** Applies until the first layout, so that most phones show no change of arrangement. */
+const ESTIMATED_TABLE_WIDTH = 328;
 
 /** Null when the columns need the whole width, and each label goes above its values. */
 const LabelWidthContext = createContext<number | null>(null);
@@ -26,7 +28,7 @@ export function CompareTable({
   columnCount,
   children,
 }: CompareTableProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(ESTIMATED_TABLE_WIDTH);
   const fontScale = PixelRatio.getFontScale();
   const hasLabelColumn =
     width >= (LABEL_WIDTH + columnCount * MIN_COLUMN_WIDTH) * fontScale;
@@ -59,12 +61,21 @@ export function CompareColumns({
     <View style={[styles.container, hasLabelColumn && styles.row]}>
       <View style={[styles.label, { width: labelWidth }]}>
         {label !== undefined && (
-          <AppText variant="caption" color="mutedText">
+          <AppText
+            variant="caption"
+            color="mutedText"
+            align={hasLabelColumn ? 'left' : 'center'}
+          >
             {label}
           </AppText>
         )}
       </View>
-      <View style={[styles.row, hasLabelColumn && styles.remainingWidth]}>
+      <View
+        style={[
+          styles.row,
+          hasLabelColumn ? styles.remainingWidth : styles.fullWidth,
+        ]}
+      >
         {cells.map((cell, index) => (
           <View key={index} style={styles.cell}>
             {cell}
@@ -81,5 +92,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   label: { justifyContent: 'center' },
   remainingWidth: { flex: 1 },
+  fullWidth: { marginHorizontal: -spacing.sm },
   cell: { alignItems: 'center', flex: 1 },
 });

@@ -1,5 +1,5 @@
-/** Noise of ±3 m spans 6 m however slowly it drifts, so a change of direction must exceed that. */
-const MIN_ELEVATION_CHANGE_M = 6.5;
+/** Noise of ±3 m spans 6 m however slowly it drifts, so a change of direction must clearly exceed that. */
+const MIN_ELEVATION_CHANGE_M = 8;
 
 /** Sums each climb from its lowest to its highest elevation. Null values are skipped. */
 export function computeAscentM(

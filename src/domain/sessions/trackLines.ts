@@ -17,7 +17,8 @@ export function buildTrackLines(segments: readonly LatLng[][]): LatLng[][] {
       .filter(
         (_, index) => index % stride === 0 || index === segment.length - 1,
       )
-      .map(({ lat, lng }) => ({ lat, lng })),
+      // With elevations, `simplifyPath` keeps every summit at any tolerance.
+      .map(({ lat, lng }) => ({ lat, lng, elevationM: null })),
   );
   let toleranceM = INITIAL_TOLERANCE_M;
   do {
