@@ -27,6 +27,18 @@ it('keeps every turnaround of repeats on one straight line', () => {
   expect(simplifyPath(line, 3)).toEqual(line);
 });
 
+it.each([
+  ['summit', [100, 120, 180, 130, 110]],
+  ['dip', [100, 90, 40, 70, 110]],
+])('keeps the %s of a straight line', (_, elevationsM) => {
+  const line = createZigzag(5, 0).map((point, index) => ({
+    ...point,
+    elevationM: elevationsM[index],
+  }));
+
+  expect(simplifyPath(line, 3)).toEqual([line[0], line[2], line[4]]);
+});
+
 it('keeps the length of 25 laps of a 400 m circle', () => {
   const radiusM = 400 / (2 * Math.PI);
   const line = Array.from(
@@ -45,6 +57,7 @@ it('keeps the length of 25 laps of a 400 m circle', () => {
 it('treats a line across the antimeridian as straight', () => {
   const line = [179.998, 179.999, -179.999, -179.998].map(lng => ({
     lat: 10,
+    elevationM: null,
     lng,
   }));
 

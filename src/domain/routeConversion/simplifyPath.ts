@@ -3,20 +3,22 @@ import { computePlanarOffset } from '../geometry/positions';
 import type { LatLng } from '../geometry/types';
 
 /** On a regular zigzag, Douglas-Peucker takes quadratic time and recurses once for each point. */
-const MAX_BATCH_POINT_COUNT = 2000;
+const MAX_BATCH_POINT_COUNT = 1000;
+/** Above the elevation noise of a recording. */
+const MIN_PROMINENCE_M = 15;
 
 /** `x` and `y` are in meters. `index` is that of the point in its batch. */
 interface Vertex {
   x: number;
   y: number;
+  elevationM: number | null;
   index: number;
 }
 
-/** Removes points that are within `toleranceM` of the remaining line, but keeps each turnaround. */
-export function simplifyPath<Point extends LatLng>(
-  line: readonly Point[],
-  toleranceM: number,
-): Point[] {
+/** Removes points within `toleranceM` of the remaining line, except turnarounds, summits and dips. */
+export function simplifyPath<
+  Point extends LatLng & { elevationM?: number | null },
+>(line: readonly Point[], toleranceM: number): Point[] {
   const keptPoints = [line[0]];
   for (
     let startIndex = 0;
@@ -24,9 +26,15 @@ export function simplifyPath<Point extends LatLng>(
     startIndex += MAX_BATCH_POINT_COUNT - 1
   ) {
     const batch = line.slice(startIndex, startIndex + MAX_BATCH_POINT_COUNT);
+    const origin = batch[Math.floor(batch.length / 2)];
     const vertices = batch.map((point, index) => {
-      const { eastM, northM } = computePlanarOffset(batch[0], point);
-      return { x: eastM, y: northM, index };
+      const { eastM, northM } = computePlanarOffset(origin, point);
+      return {
+        x: eastM,
+        y: northM,
+        elevationM: point.elevationM ?? null,
+        index,
+      };
     });
     for (const { index } of simplifySpan(vertices, toleranceM)) {
       keptPoints.push(batch[index]);
@@ -49,13 +57,14 @@ function simplifySpan(span: Vertex[], toleranceM: number): Vertex[] {
       corners[legIndex].index - indexOffset,
       legEnd.index - indexOffset + 1,
     );
-    const turnaroundIndex = findTurnaroundIndex(leg, toleranceM);
-    if (turnaroundIndex === null) {
+    const divisionIndex =
+      findTurnaroundIndex(leg, toleranceM) ?? findElevationExtremeIndex(leg);
+    if (divisionIndex === null) {
       return [legEnd];
     }
     return [
-      ...simplifySpan(leg.slice(0, turnaroundIndex + 1), toleranceM),
-      ...simplifySpan(leg.slice(turnaroundIndex), toleranceM),
+      ...simplifySpan(leg.slice(0, divisionIndex + 1), toleranceM),
+      ...simplifySpan(leg.slice(divisionIndex), toleranceM),
     ];
   });
 }
@@ -78,4 +87,24 @@ function findTurnaroundIndex(leg: Vertex[], toleranceM: number): number | null {
     }
   }
   return null;
+}
+
+/** The vertex that is farthest above or below both ends of `leg`, if by over `MIN_PROMINENCE_M`. */
+function findElevationExtremeIndex(leg: Vertex[]): number | null {
+  const startM = leg[0].elevationM;
+  const endM = leg[leg.length - 1].elevationM;
+  if (startM === null || endM === null) {
+    return null;
+  }
+  const middleM = (startM + endM) / 2;
+  let extremeIndex: number | null = null;
+  let extremeOffsetM = Math.abs(endM - middleM) + MIN_PROMINENCE_M;
+  for (let index = 1; index < leg.length - 1; index += 1) {
+    const offsetM = Math.abs((leg[index].elevationM ?? middleM) - middleM);
+    if (offsetM > extremeOffsetM) {
+      extremeIndex = index;
+      extremeOffsetM = offsetM;
+    }
+  }
+  return extremeIndex;
 }

@@ -17,8 +17,8 @@ import { MAX_ROUTE_POINT_COUNT, type DraftPoint } from '../routes/types';
 const END_POINT_COUNT = 2;
 const MAX_INNER_POINT_COUNT = MAX_ROUTE_POINT_COUNT - END_POINT_COUNT;
 
-/** A search with a small radius skips most of the path, so the radius grows in steps. */
-const SEARCH_RADII_M = [100, 1000, 10_000, 100_000, EARTH_RADIUS_M];
+/** A search with a small radius skips most of the path, so the radius doubles until it matches. */
+const MIN_SEARCH_RADIUS_M = 100;
 
 interface RoutePart {
   /** At least two points. */
@@ -86,7 +86,11 @@ function findNearestPathDistanceM(
   path: readonly PlannedPoint[],
   position: LatLng,
 ): number {
-  for (const radiusM of SEARCH_RADII_M) {
+  for (
+    let radiusM = MIN_SEARCH_RADIUS_M;
+    radiusM < EARTH_RADIUS_M;
+    radiusM *= 2
+  ) {
     const nearestProjection = findBestProjection(
       projectOnWholePath(path, position, radiusM),
       projection => projection.crossTrackDistanceM,

@@ -24,7 +24,7 @@ export const gpx = {
       },
       reading: {
         title: 'Reading your route',
-        message: 'You’ll see it on the map before anything is saved.',
+        message: 'You’ll see it on the map before you save.',
       },
     },
   },
@@ -117,7 +117,7 @@ export const gpx = {
       split: {
         title: 'Split into {{routeCount}} numbered routes',
         subtitle:
-          'A route holds {{maxPointCount}} points. Each one starts where the last one ends.',
+          'A route holds up to {{maxPointCount}} points. Each one starts where the last one ends.',
       },
       simplified: {
         title: 'Simplified from {{sourcePointCount}} points',
