@@ -6,6 +6,8 @@ import type { Devices } from '../services/createDevices';
 import type { SimulatedAthlete } from '../simulation/SimulatedAthlete';
 import { ControlCard, Switch } from './controls';
 
+const NEWER_PROTOCOL_CHUNK = 'waylark/999 ';
+
 interface PhoneControlsProps {
   devices: Devices;
   onRestart: () => void;
@@ -85,6 +87,15 @@ export function WatchControls({
         label="Battery Saver"
         onChange={isOn => (workoutService.hasBatterySaver = isOn)}
       />
+      <Switch
+        label="Database locked"
+        onChange={isOn => (watch.isDatabaseLocked = isOn)}
+      />
+      <button
+        onClick={() => watch.transport.receiveChunk(NEWER_PROTOCOL_CHUNK)}
+      >
+        Newer phone app
+      </button>
     </ControlCard>
   );
 }

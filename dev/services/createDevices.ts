@@ -8,17 +8,18 @@ import type {
 } from '../../src/services/AppServices';
 import { Emitter } from '../../src/services/Emitter';
 import type { HapticPattern } from '../../src/services/Haptics';
-import type { LinkTransport } from '../../src/services/LinkTransport';
 import type {
   PhonePermissionName,
   WatchPermissionName,
 } from '../../src/services/Permissions';
+import type { SqlConnection } from '../../src/services/SqlConnection';
 import { FakeBackButton } from '../../test/fakes/FakeBackButton';
 import { FakeClock } from '../../test/fakes/FakeClock';
 import { FakeFileSystem } from '../../test/fakes/FakeFileSystem';
 import {
   createFakeTransportPair,
   type FakeLinkChannel,
+  type FakeLinkTransport,
 } from '../../test/fakes/FakeLinkTransport';
 import { FakeLocationSource } from '../../test/fakes/FakeLocationSource';
 import { FakeNetworkStatus } from '../../test/fakes/FakeNetworkStatus';
@@ -60,17 +61,22 @@ export function createDevices(storages: DeviceStorages): Devices {
 class PreviewDevice implements CommonServices {
   readonly createId = (): string => createUuid();
   readonly backButton = new FakeBackButton();
-  readonly openSqlConnection;
+  /** While set, a launch cannot open the database. */
+  isDatabaseLocked = false;
   readonly watchLink;
 
   constructor(
     readonly storage: SqlJsStorage,
     readonly clock: FakeClock,
-    transport: LinkTransport,
+    readonly transport: FakeLinkTransport,
   ) {
-    this.openSqlConnection = storage.openConnection;
     this.watchLink = createWatchLink(transport);
   }
+
+  readonly openSqlConnection = (): Promise<SqlConnection> =>
+    this.isDatabaseLocked
+      ? Promise.reject(new Error('database is locked'))
+      : this.storage.openConnection();
 }
 
 class PreviewPhone extends PreviewDevice implements PhoneServices {

@@ -7,24 +7,12 @@ const STEP_DURATION_S = 7;
 const ADVANCE_TIMEOUT_MS = 40_000;
 const TURN_CAPTION = /^(Turn|Slight|Sharp) (left|right)$/;
 
-/** Applies a font scale of 130% from now on. As on the device, the figures keep their size. */
-function enlargeText({ watch }: Preview) {
-  return watch.root.evaluate(face => {
-    function scaleNewTexts() {
-      const texts = face.querySelectorAll<HTMLElement>(
-        '[style*="font-size"]:not([style*="tabular-nums"], [data-scaled])',
-      );
-      texts.forEach(({ style, dataset }) => {
-        style.fontSize = `${parseFloat(style.fontSize) * 1.3}px`;
-        style.lineHeight = `${parseFloat(style.lineHeight) * 1.3}px`;
-        dataset.scaled = '';
-      });
-    }
-    scaleNewTexts();
-    new MutationObserver(scaleNewTexts).observe(face, {
-      childList: true,
-      subtree: true,
-    });
+/** Applies a font scale of 130%. As on the device, the figures keep their size. */
+function enlargeText({ page }: Preview) {
+  return page.addStyleTag({
+    content: `
+      [aria-label='Watch'] { text-size-adjust: 130%; }
+      [aria-label='Watch'] [style*='tabular-nums'] { text-size-adjust: 100%; }`,
   });
 }
 
@@ -41,15 +29,14 @@ async function showNextPage(preview: Preview, name: keyof typeof PAGE_NUMBERS) {
     .waitFor();
 }
 
-async function advanceUntilVisible({ panel }: Preview, locator: Locator) {
+async function advanceUntilText(
+  { watch, panel }: Preview,
+  text: string | RegExp,
+) {
   await expect(async () => {
     await panel.advanceTime(STEP_DURATION_S);
-    expect(await locator.count()).toBeGreaterThan(0);
+    expect(await watch.getText(text).count()).toBeGreaterThan(0);
   }).toPass({ intervals: [0], timeout: ADVANCE_TIMEOUT_MS });
-}
-
-function advanceUntilText(preview: Preview, text: string | RegExp) {
-  return advanceUntilVisible(preview, preview.watch.getText(text));
 }
 
 async function startRoute({ watch }: Preview, name: RegExp) {
@@ -61,9 +48,16 @@ async function startRoute({ watch }: Preview, name: RegExp) {
 defineScreenshots(
   'watch empty',
   { device: 'watch', data: 'empty' },
-  async ({ watch, captureScreen }) => {
+  async ({ watch, panel, captureScreen }) => {
     await watch.getText('Send a route from your phone').waitFor();
     await captureScreen('picker-empty');
+    await panel.pressButton('Newer phone app');
+    await watch.getText('Update Waylark').waitFor();
+    await captureScreen('update-required');
+    await panel.setSwitch('Database locked', true);
+    await panel.pressButton('Restart watch');
+    await watch.getControl('Try again').waitFor();
+    await captureScreen('open-failed');
   },
 );
 
@@ -108,9 +102,10 @@ defineScreenshots('watch session', { device: 'watch' }, async scenario => {
   await startRoute(scenario, /Conservatory Loop/);
   await advanceUntilText(scenario, TURN_CAPTION);
   await captureScreen('navigate-turn');
-  await advanceUntilText(scenario, /^1 of \d$/);
+  await panel.advanceTime(300);
+  await advanceUntilText(scenario, /^\d of \d$/);
   await captureScreen('navigate-checkpoint');
-  await panel.advanceTime(30);
+  await advanceUntilText(scenario, 'Waypoint');
   await captureScreen('navigate');
   await watch.pressControl(/Change zoom/);
   await captureScreen('navigate-zoomed-out');
@@ -130,15 +125,8 @@ defineScreenshots('watch session', { device: 'watch' }, async scenario => {
   await watch.getText(/^\d+ more$/).click();
   await captureScreen('upcoming-list');
 
-  await watch.pressSystemBack();
-  await watch.pressSystemBack();
-  await panel.advanceTime(200);
-  await advanceUntilVisible(
-    scenario,
-    scenario.haptics.filter({ hasText: /marker/i }),
-  );
-  await captureScreen('navigate-marker');
-  await panel.advanceTime(330);
+  await panel.advanceTime(260);
+  await advanceUntilText(scenario, 'Route finished');
   await captureScreen('navigate-finish');
   await watch.pressControl('End session');
   await captureScreen('summary');
@@ -146,6 +134,21 @@ defineScreenshots('watch session', { device: 'watch' }, async scenario => {
   await captureScreen('summary-details');
   await watch.pressControl('Save');
   await captureScreen('picker-session-waiting');
+});
+
+defineScreenshots('watch prompts', { device: 'watch' }, async scenario => {
+  const { panel, haptics, captureScreen } = scenario;
+  await startRoute(scenario, /Buena Vista Climb/);
+  while ((await haptics.filter({ hasText: /marker/i }).count()) === 0) {
+    await panel.advanceTime(STEP_DURATION_S);
+  }
+  await captureScreen('navigate-marker');
+  await advanceUntilText(scenario, /, then /);
+  await captureScreen('navigate-two-turns');
+  await advanceUntilText(scenario, /^\d+:\d\d · /);
+  await captureScreen('navigate-turn-at-checkpoint');
+  await showNextPage(scenario, 'statistics');
+  await captureScreen('page-statistics-prompt');
 });
 
 defineScreenshots('watch warnings', { device: 'watch' }, async scenario => {

@@ -11,10 +11,12 @@ type SwitchName =
   | 'Notifications'
   | 'Always-on display'
   | 'Battery Saver'
+  | 'Database locked'
   | 'Watch storage full';
 type SpeedName = 'Frozen' | '1×' | '10×' | '60×';
 type MovementName = 'Follow' | 'Leave' | 'Reverse' | 'Stand';
-type ButtonName = 'Restart phone' | 'Restart watch' | 'Sample' | 'Empty';
+type ButtonName =
+  'Restart phone' | 'Restart watch' | 'Newer phone app' | 'Sample' | 'Empty';
 
 export class ControlPanel {
   constructor(readonly root: Locator) {}

@@ -100,7 +100,7 @@ export const watch = {
     },
     storageFull: {
       title: 'Storage full',
-      message: 'Free up some space on this watch.',
+      message: 'Free up some space on this watch, then try again.',
     },
     openFailed: {
       title: 'Can’t open routes',

@@ -72,7 +72,7 @@ export function MapLines({ scene }: { scene: MapScene }): ReactElement {
           cx={x}
           cy={y}
           r={isNext ? 5.5 : 3.5}
-          fill={isNext ? colors.text : colors.background}
+          fill={isNext ? colors.routeLine : colors.background}
           stroke={colors.routeLine}
           strokeWidth={2}
         />

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useFaceStyles, type Face } from '../hooks/useFace';
 import { useSessionControls } from '../hooks/useSessionControls';
 import type { BannerContent } from '../presentation/bannerContent';
@@ -65,14 +66,18 @@ export function MapPage({
 }
 
 function SecondaryNotice({
-  notice: { symbol, caption },
+  notice: { symbol, caption, detail },
 }: {
   notice: BannerContent;
 }): ReactElement {
   return symbol.type === 'emoji' ? (
     <Pill tone="inverse" label={`${symbol.emoji} ${caption}`} />
   ) : (
-    <Pill tone="inverse" icon={Check} label={caption} />
+    <Pill
+      tone="inverse"
+      icon={Check}
+      label={detail ? joinDetails(detail, caption) : caption}
+    />
   );
 }
 

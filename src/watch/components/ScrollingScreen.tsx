@@ -33,7 +33,7 @@ const createStyles = ({ scaleSize }: Face) =>
       flexGrow: 1,
       gap: scaleSize(5),
       justifyContent: 'center',
-      paddingHorizontal: scaleSize(12),
+      paddingHorizontal: scaleSize(7),
       paddingVertical: scaleSize(24),
     },
   });

@@ -67,7 +67,7 @@ describe('the banner', () => {
     await moveEast(createSquareRoute(), 480);
 
     expect(within(getBanner()).getByText('Turn left')).toBeOnTheScreen();
-    expect(screen.getByText('Checkpoint 1')).toBeOnTheScreen();
+    expect(screen.getByText(/^1:3\d · Checkpoint 1$/)).toBeOnTheScreen();
   });
 
   it('announces a checkpoint with its number, label and split', async () => {
