@@ -25,7 +25,7 @@ export function buildTrackLines(segments: readonly LatLng[][]): LatLng[][] {
     lines = lines.map(line => simplifyPath(line, toleranceM));
     toleranceM *= TOLERANCE_GROWTH_FACTOR;
   } while (countVertices(lines) > MAX_VERTEX_COUNT);
-  return lines;
+  return lines.map(line => line.map(({ lat, lng }) => ({ lat, lng })));
 }
 
 function countVertices(lines: readonly LatLng[][]): number {
