@@ -36,12 +36,25 @@ check_module_registration() {
   done
 }
 
+# Objective-C only warns about a missing protocol method, and the app crashes when JavaScript calls it.
+check_ios_module_methods() {
+  local method_start
+  grep -oE '^- \(void\)[A-Za-z]+:' "$codegen_directory/ios/WaylarkSpec/WaylarkSpec.h" | grep -vF ')emit' |
+    while IFS= read -r method_start; do
+      if ! grep -qF -- "$method_start" ios/Waylark/*.mm; then
+        echo "No module in ios/Waylark implements \"$method_start\"." >&2
+        exit 1
+      fi
+    done
+}
+
 echo "Checking codegen"
 rm -rf "$codegen_directory"
 generate_specs android android .
 generate_specs ios ios .
 generate_specs wear android wear
 check_module_registration
+check_ios_module_methods
 
 echo "Checking autolinking"
 npx tsx scripts/checkAutolinking.ts
@@ -51,3 +64,8 @@ ktlint '{android,wear}/*/src/**/*.kt'
 
 echo "Checking XML syntax"
 find android/*/src wear/*/src -name '*.xml' -exec xmllint --noout {} +
+xmllint --noout ios/Waylark*/*.{plist,xcprivacy,entitlements} ios/Waylark.xcodeproj/xcshareddata/xcschemes/*
+
+echo "Checking the Xcode project"
+npx tsx scripts/checkXcodeProject.ts
+npx tsx scripts/checkIosPlists.ts
