@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { defineScreenshots } from '../support/defineScreenshots';
 import type { Preview } from '../support/openPreview';
 

@@ -11,6 +11,9 @@ import { WatchButton } from '../components/WatchButton';
 import { WatchText } from '../components/WatchText';
 import { useFace } from '../hooks/useFace';
 
+/** In points, because the message has about the minimum font size on every face. */
+const MAX_MESSAGE_WIDTH = 170;
+
 const MESSAGE_ICONS = {
   locationOff: MapPinOff,
   batterySaver: BatteryWarning,
@@ -45,7 +48,10 @@ export function MessageScreen({
       <WatchText variant="title" role="heading">
         {t(`watch.messages.${messageName}.title`)}
       </WatchText>
-      <WatchText color="mutedText" style={{ marginBottom: scaleSize(5) }}>
+      <WatchText
+        color="mutedText"
+        style={{ marginBottom: scaleSize(5), maxWidth: MAX_MESSAGE_WIDTH }}
+      >
         {t(`watch.messages.${messageName}.message`)}
       </WatchText>
       <WatchButton label={actionLabel} onPress={onAction} />

@@ -69,7 +69,12 @@ export function StartScreen({ route, onBack }: StartScreenProps): ReactElement {
         size={scaleSize(OUTLINE_SIZE - extraLineCount * LINE_HEIGHT)}
       />
       <View style={styles.texts}>
-        <WatchText variant="title" role="heading" numberOfLines={2}>
+        <WatchText
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          style={styles.name}
+        >
           {route.name}
         </WatchText>
         <WatchText color="mutedText" aria-live="polite">
@@ -95,6 +100,7 @@ export function StartScreen({ route, onBack }: StartScreenProps): ReactElement {
 
 const createStyles = ({ scaleSize }: Face) =>
   StyleSheet.create({
+    name: { marginHorizontal: scaleSize(6) },
     texts: {
       alignSelf: 'stretch',
       gap: scaleSize(2),
