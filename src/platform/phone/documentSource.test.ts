@@ -149,6 +149,15 @@ describe('onDocumentOpen', () => {
     await expect(fileSystem.getByteCount(uri)).rejects.toThrow('no size');
   });
 
+  it('copies a document whose provider rejects the size query', async () => {
+    mockGetByteCount.mockRejectedValue(new Error('Invalid column _size'));
+    linking.getInitialURL.mockResolvedValue(CONTENT_URI);
+
+    const document = await waitForDocument();
+
+    expect(readDocument(document)).toMatchObject({ text: '<gpx/>' });
+  });
+
   it('gives the size of a very large document without copying it', async () => {
     mockGetByteCount.mockResolvedValue(2e9);
     linking.getInitialURL.mockResolvedValue(CONTENT_URI);

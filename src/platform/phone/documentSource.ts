@@ -106,6 +106,9 @@ async function storeInCache(sourceUri: string): Promise<string> {
 }
 
 async function exceedsCopyLimit(uri: string): Promise<boolean> {
-  const byteCount = await NativeContentResolverAndroid?.getByteCount(uri);
+  // A provider that rejects queries can still supply the stream.
+  const byteCount = await NativeContentResolverAndroid?.getByteCount(uri).catch(
+    () => null,
+  );
   return (byteCount ?? 0) > MAX_COPY_BYTE_COUNT;
 }
