@@ -14,8 +14,8 @@ import type { MapLayer } from '../../services/MapRenderer';
 import type { Place } from '../../services/PlaceSearch';
 import { useTheme } from '../../styles/theme';
 import { AppMap } from '../map/AppMap';
-import { PositionDot } from '../map/PositionDot';
 import { getEditorMapPadding } from './editorMetrics';
+import { PressableDot } from './PressableDot';
 
 interface EditorMapProps {
   camera: EditorCamera;
@@ -75,7 +75,7 @@ export function EditorMap({
         onRegionChange={camera.trackRegion}
       >
         {userPosition && (
-          <PositionDot
+          <PressableDot
             position={userPosition}
             color={userColor}
             accessibilityLabel={t('editor.location.position')}
@@ -83,7 +83,7 @@ export function EditorMap({
           />
         )}
         {foundPlace && (
-          <PositionDot
+          <PressableDot
             position={foundPlace}
             color={foundColor}
             accessibilityLabel={foundPlace.name}
