@@ -3,6 +3,7 @@ import { useRuntime } from '../context/RuntimeContext';
 import { findSession } from '../database/phone/sessionRepository';
 import { buildSessionRouteSource } from '../domain/routeConversion/sessionRouteSource';
 import type { RouteSource } from '../domain/routeConversion/types';
+import { getStartTime } from '../domain/sessions/sessionTimes';
 import type { LocalTime } from '../domain/units/localTime';
 import { readRecordedSession } from '../lib/gpx/readRecordedSession';
 import type { SqlExecutor } from '../services/SqlConnection';
@@ -35,9 +36,6 @@ async function findSessionRouteSource(
   }
   const recordedSession = await readRecordedSession(executor, session);
   const source = buildSessionRouteSource(recordedSession);
-  const startTime = {
-    timestamp: session.startAt,
-    utcOffsetMinutes: session.utcOffsetMinutes,
-  };
+  const startTime = getStartTime(session);
   return source && { source, routeName: recordedSession.route.name, startTime };
 }

@@ -1,5 +1,6 @@
 import { buildGpxFileName } from '../../domain/gpx/gpxFileName';
 import { writeSessionGpx } from '../../domain/gpx/writeSessionGpx';
+import { getStartTime } from '../../domain/sessions/sessionTimes';
 import type { Session } from '../../domain/sessions/types';
 import type { PhoneRuntime } from '../phoneRuntime';
 import { readRecordedSession } from './readRecordedSession';
@@ -11,9 +12,9 @@ export async function exportSession(
   session: Session,
 ): Promise<ShareOutcome> {
   const recordedSession = await readRecordedSession(runtime.database, session);
-  const fileName = buildGpxFileName(recordedSession.route.name, {
-    timestamp: session.startAt,
-    utcOffsetMinutes: session.utcOffsetMinutes,
-  });
+  const fileName = buildGpxFileName(
+    recordedSession.route.name,
+    getStartTime(session),
+  );
   return shareGpxFile(runtime, fileName, writeSessionGpx(recordedSession));
 }

@@ -1,4 +1,5 @@
 import { GPX_MIME_TYPE } from '../../domain/gpx/gpxElements';
+import { yieldToEventLoop } from '../files/yieldToEventLoop';
 import type { PhoneRuntime } from '../phoneRuntime';
 
 export type ShareOutcome = 'shared' | 'cancelled';
@@ -12,6 +13,7 @@ export async function shareGpxFile(
   const uri = await fileSystem.writeCacheFile(fileName, '');
   for (const chunk of chunks) {
     await fileSystem.appendText(uri, chunk);
+    await yieldToEventLoop();
   }
   return shareSheet.shareFile({ uri, mimeType: GPX_MIME_TYPE });
 }
