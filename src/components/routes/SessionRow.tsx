@@ -58,6 +58,10 @@ export const SessionRow = memo(
       startTime,
       isRecent ? 'shortWeekday' : 'dayMonthYear',
     );
+    const figures = [
+      formatDistance(session.distanceM).text,
+      formatHeartRate(session.avgHr).text,
+    ];
 
     return (
       <View
@@ -86,10 +90,7 @@ export const SessionRow = memo(
               )}
             </View>
             <AppText variant="caption" color="mutedText">
-              {joinDetails(
-                formatDistance(session.distanceM).text,
-                formatHeartRate(session.avgHr).text,
-              )}
+              {joinDetails(...figures.map(preventLineBreaks))}
             </AppText>
           </View>
           <AppText variant="statistic" style={styles.duration}>
@@ -101,6 +102,10 @@ export const SessionRow = memo(
     );
   },
 );
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

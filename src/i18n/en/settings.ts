@@ -70,7 +70,7 @@ export const settings = {
       map: {
         title: 'The map comes from Google',
         message:
-          'Google Maps sees which areas you view. Waylark sends it none of your routes or sessions.',
+          'Google Maps sees which areas you view and collects its own usage data. Waylark sends it none of your routes or sessions.',
       },
       watch: {
         title: 'Your watch syncs nearby',
