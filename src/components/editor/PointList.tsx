@@ -115,6 +115,7 @@ const createStyles = (theme: Theme) =>
     container: { flex: 1 },
     draggedRow: {
       ...getFloatingSurface(theme),
+      borderColor: theme.colors.accentText,
       borderRadius: radii.card,
       height: POINT_ROW_HEIGHT,
       left: spacing.sm,

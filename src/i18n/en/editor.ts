@@ -102,12 +102,12 @@ export const editor = {
     idle: {
       title: 'Find a place',
       message:
-        'Type a saved route’s name, a marker’s label, or coordinates such as 37.77, -122.46.',
+        'Type a saved route’s name, a marker’s label, or coordinates such as 37.77,\u00a0-122.46.',
     },
     noMatch: {
       title: 'No places found',
       message:
-        'Search finds your saved route names, marker labels and coordinates such as 37.77, -122.46.',
+        'Search finds your saved route names, marker labels and coordinates such as 37.77,\u00a0-122.46.',
     },
     offline: {
       title: 'Search needs a connection',
@@ -125,7 +125,8 @@ export const editor = {
     kind: 'Point type',
     label: 'Label (optional)',
     coordinates: 'Coordinates',
-    invalidCoordinates: 'Enter latitude and longitude, such as 37.77, -122.46.',
+    invalidCoordinates:
+      'Enter latitude and longitude, such as 37.77,\u00a0-122.46.',
     insertAfter: 'Insert after',
     delete: 'Delete point',
     deleted: '{{title}} deleted',
