@@ -45,6 +45,6 @@ const createStyles = (theme: Theme) =>
       flexDirection: 'row',
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
-      paddingVertical: 6,
+      paddingVertical: 7,
     },
   });
