@@ -18,14 +18,14 @@ export function buildTrackLines(segments: readonly LatLng[][]): LatLng[][] {
         (_, index) => index % stride === 0 || index === segment.length - 1,
       )
       // With elevations, `simplifyPath` keeps every summit at any tolerance.
-      .map(({ lat, lng }) => ({ lat, lng, elevationM: null })),
+      .map(({ lat, lng }) => ({ lat, lng })),
   );
   let toleranceM = INITIAL_TOLERANCE_M;
   do {
     lines = lines.map(line => simplifyPath(line, toleranceM));
     toleranceM *= TOLERANCE_GROWTH_FACTOR;
   } while (countVertices(lines) > MAX_VERTEX_COUNT);
-  return lines.map(line => line.map(({ lat, lng }) => ({ lat, lng })));
+  return lines;
 }
 
 function countVertices(lines: readonly LatLng[][]): number {

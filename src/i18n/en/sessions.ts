@@ -96,7 +96,7 @@ export const sessions = {
     timeGaps: {
       title: 'Time behind the best',
       chart: 'Time behind the best along the route',
-      hint: 'Drag along the chart to replay the race on the map.',
+      hint: 'Drag to replay the race on the map.',
       withoutPartial: 'Partial sessions are left out.',
       tooFewFinished:
         'This chart needs two sessions that covered the route from start to finish.',
