@@ -44,6 +44,9 @@ checkPlist('ios/Waylark/Info.plist', {
   GoogleMapsApiKey: z.literal('WAYLARK_MAPS_API_KEY'),
   // JavaScript moves an incoming file, so it must be a copy and never the user's original.
   LSSupportsOpeningDocumentsInPlace: z.literal(false),
+  // App Store Connect asks for these, because linked libraries reference the APIs.
+  NSLocationAlwaysAndWhenInUseUsageDescription: purposeSchema,
+  NSPhotoLibraryUsageDescription: purposeSchema,
   UIApplicationSceneManifest: z.object({
     UISceneConfigurations: z.object({
       UIWindowSceneSessionRoleApplication: z.tuple([sceneSchema]),
