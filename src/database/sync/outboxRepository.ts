@@ -62,10 +62,15 @@ export async function advanceQueuedAt(
   );
 }
 
+/** Oldest first. Given `queuedAfter`, only the entries with a later `queuedAt`. */
 export function listOutboxEntries<Body extends MessageBody>(
   executor: SqlExecutor,
+  queuedAfter: string | null = null,
 ): Promise<OutboxEntry<Body>[]> {
-  return executor.executeSql('SELECT * FROM outbox ORDER BY queuedAt');
+  return executor.executeSql(
+    'SELECT * FROM outbox WHERE queuedAt > ? ORDER BY queuedAt',
+    [queuedAfter ?? ''],
+  );
 }
 
 /** Returns null once the message is acknowledged or replaced. */

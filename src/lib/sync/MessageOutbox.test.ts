@@ -70,6 +70,17 @@ it('runs a due retry on a received message while timers are stopped', async () =
   expect(await countAttemptsAfter(0)).toBe(2);
 });
 
+it('reads no sent entry after a commit until its retry is due', async () => {
+  const { runtime } = await sendUnacknowledgedRoute();
+  const executeSql = jest.spyOn(runtime.database, 'executeSql');
+
+  await runtime.database.runTransaction(() => Promise.resolve());
+  await waitForSync();
+
+  expect(executeSql).toHaveBeenCalledTimes(1);
+  await expect(executeSql.mock.results[0].value).resolves.toEqual([]);
+});
+
 it('retries after a failed send', async () => {
   const { phone, countAttemptsAfter } = await sendUnacknowledgedRoute();
 

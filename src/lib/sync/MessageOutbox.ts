@@ -16,9 +16,24 @@ interface Retry {
   dueMs: number;
 }
 
+interface RetrySchedule {
+  retriesByMessageId: Map<string, Retry>;
+  /** The entries up to this `queuedAt` are sent, and none of them is due before `nextDueMs`. */
+  lastQueuedAt: string | null;
+  nextDueMs: number;
+}
+
+function createRetrySchedule(): RetrySchedule {
+  return {
+    retriesByMessageId: new Map(),
+    lastQueuedAt: null,
+    nextDueMs: Infinity,
+  };
+}
+
 /** Sends the stored outbox entries, and repeats each with a growing delay until its ack. */
 export class MessageOutbox<Body extends MessageBody> {
-  private retriesByMessageId = new Map<string, Retry>();
+  private schedule = createRetrySchedule();
   private cancelTimeout: Unsubscribe | null = null;
   private isStopped = false;
 
@@ -35,7 +50,7 @@ export class MessageOutbox<Body extends MessageBody> {
 
   /** Makes every entry due now. */
   resetBackoff(): void {
-    this.retriesByMessageId = new Map();
+    this.schedule = createRetrySchedule();
     this.requestFlush();
   }
 
@@ -61,16 +76,18 @@ export class MessageOutbox<Body extends MessageBody> {
 
   private async flushEntries(): Promise<void> {
     const { database, clock } = this.services;
-    // A reset during this flush replaces the map, and so also discards this flush's delays.
-    const retries = this.retriesByMessageId;
-    const entries = this.canSend()
-      ? await listOutboxEntries<Body>(database)
-      : [];
-    if (entries.length === 0) {
-      retries.clear();
+    // A reset during this flush replaces the schedule, and so also discards this flush's delays.
+    const { schedule } = this;
+    const retries = schedule.retriesByMessageId;
+    // Every commit requests a flush, so the sent entries are read again only when one is due.
+    if (schedule.nextDueMs <= clock.getMonotonicMs()) {
+      schedule.lastQueuedAt = null;
+      schedule.nextDueMs = Infinity;
     }
+    const entries = this.canSend()
+      ? await listOutboxEntries<Body>(database, schedule.lastQueuedAt)
+      : [];
 
-    let nextDueMs = Infinity;
     for (const entry of entries) {
       if (!this.canSend()) {
         break;
@@ -84,9 +101,13 @@ export class MessageOutbox<Body extends MessageBody> {
         retry = { attemptCount, dueMs };
         retries.set(entry.messageId, retry);
       }
-      nextDueMs = Math.min(nextDueMs, retry.dueMs);
+      schedule.lastQueuedAt = entry.queuedAt;
+      schedule.nextDueMs = Math.min(schedule.nextDueMs, retry.dueMs);
     }
-    this.scheduleFlush(nextDueMs);
+    if (schedule.lastQueuedAt === null) {
+      retries.clear();
+    }
+    this.scheduleFlush(schedule.nextDueMs);
   }
 
   private async sendEntry(entry: OutboxEntry<Body>): Promise<void> {
