@@ -6,6 +6,7 @@ import {
   buildRouteDrafts,
   suggestRouteName,
 } from '../src/domain/routeConversion/routeNames';
+import { runAllSteps } from '../src/domain/steps/steps';
 import { createSequentialId } from './factories/ids';
 
 export function parseGpx(text: string) {
@@ -21,7 +22,7 @@ export function buildDefaultDrafts(
 ) {
   const source = buildGpxRouteSource(document);
   return buildRouteDrafts(
-    convertRouteSource(source, createSequentialId),
+    runAllSteps(convertRouteSource(source, createSequentialId)),
     suggestRouteName(source, fallbackName),
   );
 }

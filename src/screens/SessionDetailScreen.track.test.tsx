@@ -44,7 +44,7 @@ describe('the track', () => {
 
   it('does not delay the statistics', async () => {
     jest
-      .spyOn(trackRepository, 'readTrack')
+      .spyOn(trackRepository, 'readTrackBlocks')
       .mockReturnValueOnce(new Promise(() => undefined));
 
     await openSessionDetail(climb);

@@ -10,10 +10,14 @@ import type { RouteGeometry } from '../../domain/routes/types';
 import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
 import { CARD_PADDING } from '../../styles/metrics';
 import { Card } from '../common/Card';
+import { LoadingState } from '../common/LoadingState';
 import { Statistic, StatisticGrid } from '../common/Statistic';
 import { AppMap } from '../map/AppMap';
 import { RouteOverlay } from '../map/RouteOverlay';
 
+const MAP_HEIGHT = 248;
+/** At the default font scale, with padding. */
+const STATISTICS_HEIGHT = 74;
 /** A marker's pill stands above its position. */
 const MAP_PADDING = { top: 20, right: 0, bottom: 0, left: 0 };
 
@@ -63,6 +67,14 @@ export const ConversionMapCard = memo(
   },
 );
 
+export function ConversionPlaceholderCard(): ReactElement {
+  return (
+    <Card style={styles.placeholder}>
+      <LoadingState />
+    </Card>
+  );
+}
+
 /** The point that two routes share appears once, as a numbered checkpoint. */
 function joinRoutes([first, ...others]: RouteGeometry[]): RouteGeometry {
   const laterPoints = others.flatMap(route => route.points.slice(1));
@@ -71,6 +83,7 @@ function joinRoutes([first, ...others]: RouteGeometry[]): RouteGeometry {
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', padding: 0 },
-  map: { height: 248 },
+  placeholder: { height: MAP_HEIGHT + STATISTICS_HEIGHT },
+  map: { height: MAP_HEIGHT },
   statistics: { padding: CARD_PADDING },
 });

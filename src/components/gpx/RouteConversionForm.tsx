@@ -1,9 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../context/RuntimeContext';
-import { convertRouteSource } from '../../domain/routeConversion/convertRouteSource';
 import {
   buildRouteDrafts,
   suggestRouteName,
@@ -11,11 +9,16 @@ import {
 import type { RouteSource } from '../../domain/routeConversion/types';
 import { MAX_ROUTE_NAME_LENGTH } from '../../domain/routes/types';
 import { useConvertedRouteSaving } from '../../hooks/useConvertedRouteSaving';
+import { useRouteConversion } from '../../hooks/useRouteConversion';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { TextField } from '../common/TextField';
-import { ConversionMapCard, type SourceOrigin } from './ConversionMapCard';
+import {
+  ConversionMapCard,
+  ConversionPlaceholderCard,
+  type SourceOrigin,
+} from './ConversionMapCard';
 import { ConversionNotes } from './ConversionNotes';
 import { LineChooser } from './LineChooser';
 import { MarkerSummary } from './MarkerSummary';
@@ -37,14 +40,10 @@ export function RouteConversionForm({
   header,
 }: RouteConversionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { createId } = useRuntime();
   const [lineIndex, setLineIndex] = useState(0);
   const [typedName, setTypedName] = useState<string | null>(null);
   const { isSaving, saveDrafts } = useConvertedRouteSaving(typedName !== null);
-  const conversion = useMemo(
-    () => convertRouteSource(source, createId, lineIndex),
-    [source, createId, lineIndex],
-  );
+  const conversion = useRouteConversion(source, lineIndex);
   const name = typedName ?? suggestRouteName(source, fallbackName, lineIndex);
   const hasName = name.trim() !== '';
 
@@ -60,11 +59,15 @@ export function RouteConversionForm({
               onSelect={setLineIndex}
             />
           )}
-          <ConversionMapCard
-            key={lineIndex}
-            conversion={conversion}
-            origin={origin}
-          />
+          {conversion ? (
+            <ConversionMapCard
+              key={lineIndex}
+              conversion={conversion}
+              origin={origin}
+            />
+          ) : (
+            <ConversionPlaceholderCard />
+          )}
           <TextField
             label={t('gpx.preview.name')}
             value={name}
@@ -72,17 +75,28 @@ export function RouteConversionForm({
             errorMessage={hasName ? null : t('gpx.preview.missingName')}
             onChangeText={setTypedName}
           />
-          <ConversionNotes sourceType={source.type} conversion={conversion} />
-          <MarkerSummary routes={conversion.routes} />
+          {conversion && (
+            <>
+              <ConversionNotes
+                sourceType={source.type}
+                conversion={conversion}
+              />
+              <MarkerSummary routes={conversion.routes} />
+            </>
+          )}
         </View>
       </ScrollView>
       <ScreenFooter>
         <Button
           icon={Check}
-          label={t('gpx.preview.save', { count: conversion.routes.length })}
-          isDisabled={!hasName}
+          label={t('gpx.preview.save', {
+            count: conversion?.routes.length ?? 1,
+          })}
+          isDisabled={!hasName || !conversion}
           isBusy={isSaving}
-          onPress={() => saveDrafts(buildRouteDrafts(conversion, name))}
+          onPress={() =>
+            conversion && saveDrafts(buildRouteDrafts(conversion, name))
+          }
           style={styles.saveButton}
         />
       </ScreenFooter>

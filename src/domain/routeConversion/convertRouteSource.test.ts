@@ -4,6 +4,7 @@ import { createSequentialId } from '../../../test/factories/ids';
 import { createMarker, createPosition } from '../../../test/factories/routes';
 import { computeRouteDistanceM, getPathLine } from '../routes/routePath';
 import type { RouteGeometry } from '../routes/types';
+import { runAllSteps } from '../steps/steps';
 import { convertRouteSource } from './convertRouteSource';
 import { joinSegments } from './joinSegments';
 import { buildRouteDrafts } from './routeNames';
@@ -11,9 +12,11 @@ import type { LinePoint, PointContent } from './types';
 
 function convertLine(points: LinePoint[], markers: PointContent[] = []) {
   const lines = joinSegments([{ name: null, points }]);
-  return convertRouteSource(
-    { type: 'lines', name: null, lines, markers },
-    createSequentialId,
+  return runAllSteps(
+    convertRouteSource(
+      { type: 'lines', name: null, lines, markers },
+      createSequentialId,
+    ),
   );
 }
 

@@ -1,7 +1,8 @@
 import { computeDistanceM, computeLineLengthM } from '../geometry/distance';
 import { computeRouteDistanceM } from '../routes/routePath';
 import type { DraftPoint, RouteGeometry } from '../routes/types';
-import { simplifyPath } from './simplifyPath';
+import type { Steps } from '../steps/steps';
+import { simplifyPathInSteps } from './simplifyPath';
 import { countRouteParts, splitRoute } from './splitRoute';
 import type {
   LinePoint,
@@ -18,17 +19,21 @@ const MAX_LOOP_GAP_M = 25;
 type CreateId = () => string;
 
 /** `lineIndex` selects one of `source.lines`; the default is the longest. */
-export function convertRouteSource(
+export function* convertRouteSource(
   source: RouteSource,
   createId: CreateId,
   lineIndex = 0,
-): RouteConversion {
+): Steps<RouteConversion> {
   if (source.type === 'lines') {
-    return convertLine(source.lines[lineIndex], source.markers, createId);
+    return yield* convertLine(
+      source.lines[lineIndex],
+      source.markers,
+      createId,
+    );
   }
   if (source.type === 'checkpoints') {
     return {
-      routes: buildRoutes(source.points, [], createId),
+      routes: yield* buildRoutes(source.points, [], createId),
       tags: [],
       sourceLengthM: computeLineLengthM(source.points),
       simplification: null,
@@ -46,15 +51,18 @@ export function convertRouteSource(
   };
 }
 
-function convertLine(
+function* convertLine(
   line: SourceLine,
   markers: PointContent[],
   createId: CreateId,
-): RouteConversion {
-  const { points, toleranceM } = simplifyToFit(line.points, markers.length);
+): Steps<RouteConversion> {
+  const { points, toleranceM } = yield* simplifyToFit(
+    line.points,
+    markers.length,
+  );
   const sourcePointCount = line.points.length;
   return {
-    routes: buildRoutes(points.map(buildWaypoint), markers, createId),
+    routes: yield* buildRoutes(points.map(buildWaypoint), markers, createId),
     tags: [],
     sourceLengthM: line.lengthM,
     simplification:
@@ -65,17 +73,17 @@ function convertLine(
 }
 
 /** Finds by bisection the lowest whole tolerance that needs no more routes than the highest does. */
-function simplifyToFit(
+function* simplifyToFit(
   line: readonly LinePoint[],
   markerCount: number,
-): { points: LinePoint[]; toleranceM: number } {
+): Steps<{ points: LinePoint[]; toleranceM: number }> {
   const countRoutes = (points: LinePoint[]): number =>
     countRouteParts(points.length + markerCount);
 
   // A higher tolerance keeps a subset of these points, so `line` itself is processed once.
-  const finestPoints = simplifyPath(line, MIN_TOLERANCE_M);
+  const finestPoints = yield* simplifyPathInSteps(line, MIN_TOLERANCE_M);
   let fit = {
-    points: simplifyPath(finestPoints, MAX_TOLERANCE_M),
+    points: yield* simplifyPathInSteps(finestPoints, MAX_TOLERANCE_M),
     toleranceM: MAX_TOLERANCE_M,
   };
   const routeCount = countRoutes(fit.points);
@@ -88,7 +96,7 @@ function simplifyToFit(
     const toleranceM = Math.floor(
       (insufficientToleranceM + fit.toleranceM) / 2,
     );
-    const points = simplifyPath(finestPoints, toleranceM);
+    const points = yield* simplifyPathInSteps(finestPoints, toleranceM);
     if (countRoutes(points) <= routeCount) {
       fit = { points, toleranceM };
     } else {
@@ -102,12 +110,12 @@ function buildWaypoint({ lat, lng, elevationM }: LinePoint): PointContent {
   return { kind: 'waypoint', lat, lng, elevationM, emoji: null, label: null };
 }
 
-function buildRoutes(
+function* buildRoutes(
   wholePath: PointContent[],
   allMarkers: PointContent[],
   createId: CreateId,
-): RouteGeometry[] {
-  const parts = splitRoute(
+): Steps<RouteGeometry[]> {
+  const parts = yield* splitRoute(
     {
       path: assignIds(wholePath, createId),
       markers: assignIds(allMarkers, createId),

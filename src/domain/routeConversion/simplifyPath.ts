@@ -1,11 +1,14 @@
 import simplify from 'simplify-js';
 import { computePlanarOffset } from '../geometry/positions';
 import type { LatLng } from '../geometry/types';
+import { runAllSteps, type Steps } from '../steps/steps';
 
 /** On a regular zigzag, Douglas-Peucker takes quadratic time and recurses once for each point. */
 const MAX_BATCH_POINT_COUNT = 1000;
 /** Above the elevation noise of a recording. */
 const MIN_PROMINENCE_M = 15;
+
+type PathPoint = LatLng & { elevationM?: number | null };
 
 /** `x` and `y` are in meters. `index` is that of the point in its batch. */
 interface Vertex {
@@ -16,9 +19,17 @@ interface Vertex {
 }
 
 /** Removes points within `toleranceM` of the remaining line, except turnarounds, summits and dips. */
-export function simplifyPath<
-  Point extends LatLng & { elevationM?: number | null },
->(line: readonly Point[], toleranceM: number): Point[] {
+export function simplifyPath<Point extends PathPoint>(
+  line: readonly Point[],
+  toleranceM: number,
+): Point[] {
+  return runAllSteps(simplifyPathInSteps(line, toleranceM));
+}
+
+export function* simplifyPathInSteps<Point extends PathPoint>(
+  line: readonly Point[],
+  toleranceM: number,
+): Steps<Point[]> {
   const keptPoints = [line[0]];
   for (
     let startIndex = 0;
@@ -39,6 +50,7 @@ export function simplifyPath<
     for (const { index } of simplifySpan(vertices, toleranceM)) {
       keptPoints.push(batch[index]);
     }
+    yield;
   }
   return keptPoints;
 }

@@ -13,6 +13,7 @@ import {
 import type { PlannedPoint } from '../guidance/types';
 import { isPathPoint } from '../routes/routePath';
 import { MAX_ROUTE_POINT_COUNT, type DraftPoint } from '../routes/types';
+import type { Steps } from '../steps/steps';
 
 const END_POINT_COUNT = 2;
 const MAX_INNER_POINT_COUNT = MAX_ROUTE_POINT_COUNT - END_POINT_COUNT;
@@ -37,17 +38,17 @@ export function countRouteParts(pointCount: number): number {
 }
 
 /** Divides the points evenly among parts that fit a route. A marker goes to the nearest part. */
-export function splitRoute(
+export function* splitRoute(
   whole: RoutePart,
   createId: () => string,
-): RoutePart[] {
+): Steps<RoutePart[]> {
   const partCount = countRouteParts(whole.path.length + whole.markers.length);
   if (partCount === 1) {
     return [whole];
   }
   const { path } = createGuidancePlan({ points: whole.path, loop: false });
   const groups = divideEvenly(
-    locateInnerPoints(path, whole.markers),
+    yield* locateInnerPoints(path, whole.markers),
     partCount,
   );
   const boundaries: LocatedPoint[] = [
@@ -71,14 +72,16 @@ export function splitRoute(
 }
 
 /** Every point but the path's two ends, in the order in which they are passed. */
-function locateInnerPoints(
+function* locateInnerPoints(
   path: readonly PlannedPoint[],
   markers: DraftPoint[],
-): LocatedPoint[] {
-  const locatedMarkers = markers.map(point => ({
-    point,
-    pathDistanceM: findNearestPathDistanceM(path, point),
-  }));
+): Steps<LocatedPoint[]> {
+  const locatedMarkers: LocatedPoint[] = [];
+  for (const point of markers) {
+    const pathDistanceM = findNearestPathDistanceM(path, point);
+    locatedMarkers.push({ point, pathDistanceM });
+    yield;
+  }
   return [...path.slice(1, -1), ...locatedMarkers].sort(comparePathLocations);
 }
 

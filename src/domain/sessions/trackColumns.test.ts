@@ -1,6 +1,6 @@
 import { createRoute } from '../../../test/factories/routes';
 import { createSession, createTrack } from '../../../test/factories/sessions';
-import { decodeTrack, encodeTrack } from './trackColumns';
+import { decodeTrack, decodeTrackPositions, encodeTrack } from './trackColumns';
 import { trackColumnsSchema } from './trackColumnsSchema';
 
 const session = createSession(createRoute());
@@ -13,6 +13,16 @@ it('decodes an encoded track with null values and several segments unchanged', (
   }));
 
   expect(decodeTrack(encodeTrack(track), session.id)).toEqual(track);
+});
+
+it('decodes only the position and the segment of each point', () => {
+  const positions = [
+    { lat: 46.5, lng: -7.25, segmentIndex: 0 },
+    { lat: 46.75, lng: 7.5, segmentIndex: 2 },
+  ];
+  const track = createTrack(session, 2, index => positions[index]);
+
+  expect(decodeTrackPositions(encodeTrack(track))).toEqual(positions);
 });
 
 it('codes a value against the previous non-null value', () => {

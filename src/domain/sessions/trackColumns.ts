@@ -1,4 +1,4 @@
-import type { TrackPoint } from './types';
+import type { TrackPoint, TrackPosition } from './types';
 
 const SAMPLE_INTERVAL_MS = 1000;
 const UNITS_PER_DEGREE = 1e7;
@@ -68,9 +68,7 @@ export function decodeTrack(
   const elevationsM = decodeDeltas(columns.elevationDm, DECIMETERS_PER_METER);
   const accuraciesM = decodeDeltas(columns.accuracyDm, DECIMETERS_PER_METER);
   const heartRates = decodeDeltas(columns.hr, 1);
-  const segmentIndexes = columns.segmentRuns.flatMap(run =>
-    new Array<number>(run.pointCount).fill(run.segmentIndex),
-  );
+  const segmentIndexes = decodeSegmentRuns(columns.segmentRuns);
 
   return timeDriftsMs.map((timeDriftMs, index) => ({
     sessionId,
@@ -81,6 +79,17 @@ export function decodeTrack(
     accuracyM: accuraciesM[index],
     hr: heartRates[index],
     segmentIndex: segmentIndexes[index],
+  }));
+}
+
+/** For drawing only: it skips the other columns, and formats no timestamps. */
+export function decodeTrackPositions(columns: TrackColumns): TrackPosition[] {
+  const lats = decodeDeltas(columns.latE7, UNITS_PER_DEGREE);
+  const lngs = decodeDeltas(columns.lngE7, UNITS_PER_DEGREE);
+  return decodeSegmentRuns(columns.segmentRuns).map((segmentIndex, index) => ({
+    lat: lats[index],
+    lng: lngs[index],
+    segmentIndex,
   }));
 }
 
@@ -124,4 +133,10 @@ function encodeSegmentRuns(track: readonly TrackPoint[]): SegmentRun[] {
     currentRun.pointCount += 1;
   }
   return runs;
+}
+
+function decodeSegmentRuns(runs: SegmentRun[]): number[] {
+  return runs.flatMap(run =>
+    new Array<number>(run.pointCount).fill(run.segmentIndex),
+  );
 }

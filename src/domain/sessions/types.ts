@@ -60,6 +60,8 @@ export interface TrackPoint extends LatLng {
   segmentIndex: number;
 }
 
+export type TrackPosition = Pick<TrackPoint, 'lat' | 'lng' | 'segmentIndex'>;
+
 /** A session with everything that is stored or transferred with it. */
 export interface RecordedSession {
   session: Session;

@@ -1,8 +1,8 @@
 import { findRouteCopy } from '../../database/phone/routeCopyRepository';
 import { findRoute } from '../../database/phone/routeRepository';
-import { readTrack } from '../../database/trackRepository';
 import type { RecordedSession, Session } from '../../domain/sessions/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
+import { loadTrack } from '../sessions/loadTrack';
 
 /** The result's `route` is the copy that the session followed, under the route's current name. */
 export async function readRecordedSession(
@@ -16,7 +16,7 @@ export async function readRecordedSession(
   }
   return {
     session,
-    track: await readTrack(executor, session.id),
+    track: await loadTrack(executor, session.id),
     route: { ...routeCopy, name: currentRoute.name },
   };
 }

@@ -1,9 +1,10 @@
-import { readTrack } from '../../database/trackRepository';
+import { readTrackBlocks } from '../../database/trackRepository';
 import type { LatLng } from '../../domain/geometry/types';
 import {
   buildComparison,
   type Comparison,
 } from '../../domain/sessions/comparison';
+import { decodeTrackPositions } from '../../domain/sessions/trackColumns';
 import { buildTrackLines } from '../../domain/sessions/trackLines';
 import { splitTrackSegments } from '../../domain/sessions/trackSegments';
 import type { SqlExecutor } from '../../services/SqlConnection';
@@ -28,9 +29,10 @@ export async function loadComparedTracks(
 ): Promise<LatLng[][][]> {
   const tracks: LatLng[][][] = [];
   for (const sessionId of sessionIds) {
-    const track = await readTrack(executor, sessionId);
+    const blocks = await readTrackBlocks(executor, sessionId);
+    const positions = blocks.flatMap(decodeTrackPositions);
     await yieldToEventLoop();
-    tracks.push(buildTrackLines(splitTrackSegments(track)));
+    tracks.push(buildTrackLines(splitTrackSegments(positions)));
     await yieldToEventLoop();
   }
   return tracks;

@@ -1,4 +1,3 @@
-import { readTrack } from '../../database/trackRepository';
 import type { ChartSample } from '../../domain/charts/chartSamples';
 import {
   buildElevationProfile,
@@ -12,6 +11,7 @@ import { splitTrackSegments } from '../../domain/sessions/trackSegments';
 import type { Session } from '../../domain/sessions/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
 import { yieldToEventLoop } from '../files/yieldToEventLoop';
+import { loadTrack } from './loadTrack';
 
 /** What the map and the charts show of a track. Its size does not grow with the track. */
 export interface TrackAnalysis {
@@ -24,15 +24,15 @@ export async function loadTrackAnalysis(
   executor: SqlExecutor,
   session: Session,
 ): Promise<TrackAnalysis> {
-  const track = await readTrack(executor, session.id);
+  const track = await loadTrack(executor, session.id);
   await yieldToEventLoop();
   const segments = splitTrackSegments(track);
   const lines = buildTrackLines(segments);
   await yieldToEventLoop();
   const heartRateSamples = buildHeartRateSamples(session, track);
   await yieldToEventLoop();
-  const elevationProfile = buildElevationProfile(
-    segments.map(smoothElevations),
-  );
+  const smoothedSegments = segments.map(smoothElevations);
+  await yieldToEventLoop();
+  const elevationProfile = buildElevationProfile(smoothedSegments);
   return { lines, heartRateSamples, elevationProfile };
 }
