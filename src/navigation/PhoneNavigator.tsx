@@ -15,9 +15,24 @@ import { SessionToRouteScreen } from '../screens/SessionToRouteScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { createNavigationTheme } from '../styles/navigationTheme';
 import { useThemedStyles } from '../styles/useThemedStyles';
+import { FocusedBackButtonProvider } from './FocusedBackButtonProvider';
 import type { PhoneStackParams } from './types';
 
 const Stack = createNativeStackNavigator<PhoneStackParams>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 the default is true, which competes with dragging a map or a chart to the right.
+  fullScreenGestureEnabled: false,
+};
+
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <FocusedBackButtonProvider>{children}</FocusedBackButtonProvider>;
+}
 
 export function PhoneNavigator(): ReactElement {
   const navigationTheme = useThemedStyles(createNavigationTheme);
@@ -26,7 +41,10 @@ export function PhoneNavigator(): ReactElement {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}
+      >
         <Stack.Screen name="RouteList" component={RouteListScreen} />
         <Stack.Screen
           name="RouteEditor"
