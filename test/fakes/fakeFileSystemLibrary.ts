@@ -14,6 +14,10 @@ export function mkdir(path: string) {
   return fs.mkdir(path, { recursive: true });
 }
 
+export function touch(path: string, mtime: Date) {
+  return fs.utimes(path, mtime, mtime);
+}
+
 export async function readDir(directory: string) {
   const paths = (await fs.readdir(directory)).map(name =>
     join(directory, name),

@@ -4,6 +4,7 @@ import {
   readdirSync,
   readFileSync,
   rmSync,
+  utimesSync,
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
@@ -81,6 +82,22 @@ describe('pickDocument', () => {
     pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
     expect(await documentSource.pickDocument()).toBeNull();
+  });
+
+  it('resolves with null while the picker is already open', async () => {
+    pick.mockRejectedValue({ code: 'ASYNC_OP_IN_PROGRESS' });
+
+    expect(await documentSource.pickDocument()).toBeNull();
+  });
+
+  it('keeps an old iOS document readable after an export', async () => {
+    utimesSync(SOURCE_PATH, 0, 0);
+    pick.mockResolvedValue([{ uri: FILE_URI, name: 'Ridge Loop.gpx' }]);
+    const document = await documentSource.pickDocument();
+
+    await fileSystem.writeCacheFile('export.gpx', '');
+
+    expect(readDocument(document)).toMatchObject({ text: '<gpx/>' });
   });
 
   it('leaves no partial copy when the disk fills', async () => {

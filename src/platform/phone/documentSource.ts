@@ -1,4 +1,4 @@
-import { copyFile, moveFile, unlink } from '@dr.pogodin/react-native-fs';
+import { copyFile, moveFile, touch, unlink } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -29,10 +29,7 @@ export const documentSource: DocumentSource = {
       const [{ uri, name }] = await pick({ mode: 'import' });
       return { uri: await storeInCache(uri), fileName: name ?? '' };
     } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
+      if (isCancellation(error)) {
         return null;
       }
       throw error;
@@ -61,6 +58,15 @@ export const documentSource: DocumentSource = {
     };
   },
 };
+
+/** Includes the second call of a double tap, which the library rejects with `IN_PROGRESS`. */
+function isCancellation(error: unknown): boolean {
+  return (
+    isErrorWithCode(error) &&
+    (error.code === errorCodes.OPERATION_CANCELED ||
+      error.code === errorCodes.IN_PROGRESS)
+  );
+}
 
 /** On Android, a `file:` URI from another app could name one of Waylark's private files. */
 function isDocumentUri(uri: string): boolean {
@@ -97,6 +103,8 @@ async function storeInCache(sourceUri: string): Promise<string> {
     await (isFileUri(sourceUri)
       ? moveFile(convertUriToPath(sourceUri), path)
       : copyFile(sourceUri, path));
+    // A moved file keeps its modification time, by which `prepareCachePath` expires files.
+    await touch(path, new Date());
   } catch (error) {
     // `unlink` rejects when the failure left no partial copy.
     await unlink(path).catch(() => undefined);
