@@ -25,18 +25,18 @@ export class DatabaseFileStore {
   /** Stores `sqlite` now, and again after each change. */
   persistDatabase(deviceName: DeviceName, sqlite: SqlJsDatabase): void {
     this.writeFile(deviceName, sqlite);
+    let storedChangeCount = countChanges(sqlite);
     setInterval(() => {
-      if (hasChanges(sqlite) && !isInTransaction(sqlite)) {
+      const changeCount = countChanges(sqlite);
+      if (changeCount !== storedChangeCount && !isInTransaction(sqlite)) {
         this.writeFile(deviceName, sqlite);
+        storedChangeCount = changeCount;
       }
     }, SAVE_INTERVAL_MS);
   }
 
-  /** `export` reopens the connection, which resets its pragmas and its change count. */
   private writeFile(deviceName: DeviceName, sqlite: SqlJsDatabase): void {
-    const foreignKeys = queryNumber(sqlite, 'PRAGMA foreign_keys');
     this.getStore().put(sqlite.export(), deviceName);
-    sqlite.run(`PRAGMA foreign_keys = ${foreignKeys}`);
   }
 
   private getStore(): IDBObjectStore {
@@ -56,12 +56,8 @@ function waitForResult<Result>(request: IDBRequest<Result>): Promise<Result> {
   });
 }
 
-function queryNumber(sqlite: SqlJsDatabase, sql: string): number {
-  return Number(sqlite.exec(sql)[0].values[0][0]);
-}
-
-function hasChanges(sqlite: SqlJsDatabase): boolean {
-  return queryNumber(sqlite, 'SELECT total_changes()') > 0;
+function countChanges(sqlite: SqlJsDatabase): number {
+  return Number(sqlite.exec('SELECT total_changes()')[0].values[0][0]);
 }
 
 /** sql.js does not expose `sqlite3_get_autocommit`, but a nested BEGIN fails. */
