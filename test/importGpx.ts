@@ -6,8 +6,8 @@ import {
   buildRouteDrafts,
   suggestRouteName,
 } from '../src/domain/routeConversion/routeNames';
-import { runAllSteps } from '../src/domain/steps/steps';
 import { createSequentialId } from './factories/ids';
+import { runAllSteps } from './runAllSteps';
 
 export function parseGpx(text: string) {
   const reader = new GpxReader();

@@ -2,7 +2,7 @@ import { computeDistanceM, computeLineLengthM } from '../geometry/distance';
 import { computeRouteDistanceM } from '../routes/routePath';
 import type { DraftPoint, RouteGeometry } from '../routes/types';
 import type { Steps } from '../steps/steps';
-import { simplifyPathInSteps } from './simplifyPath';
+import { simplifyPath } from './simplifyPath';
 import { countRouteParts, splitRoute } from './splitRoute';
 import type {
   LinePoint,
@@ -81,9 +81,9 @@ function* simplifyToFit(
     countRouteParts(points.length + markerCount);
 
   // A higher tolerance keeps a subset of these points, so `line` itself is processed once.
-  const finestPoints = yield* simplifyPathInSteps(line, MIN_TOLERANCE_M);
+  const finestPoints = yield* simplifyPath(line, MIN_TOLERANCE_M);
   let fit = {
-    points: yield* simplifyPathInSteps(finestPoints, MAX_TOLERANCE_M),
+    points: yield* simplifyPath(finestPoints, MAX_TOLERANCE_M),
     toleranceM: MAX_TOLERANCE_M,
   };
   const routeCount = countRoutes(fit.points);
@@ -96,7 +96,7 @@ function* simplifyToFit(
     const toleranceM = Math.floor(
       (insufficientToleranceM + fit.toleranceM) / 2,
     );
-    const points = yield* simplifyPathInSteps(finestPoints, toleranceM);
+    const points = yield* simplifyPath(finestPoints, toleranceM);
     if (countRoutes(points) <= routeCount) {
       fit = { points, toleranceM };
     } else {

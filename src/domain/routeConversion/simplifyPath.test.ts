@@ -1,17 +1,18 @@
 import { createLinePoints, createZigzag } from '../../../test/factories/gpx';
+import { runAllSteps } from '../../../test/runAllSteps';
 import { computeLineLengthM } from '../geometry/distance';
 import { simplifyPath } from './simplifyPath';
 
 it('removes a point within the tolerance', () => {
   const line = createLinePoints([0, 0], [100, 2.9], [200, 0]);
 
-  expect(simplifyPath(line, 3)).toEqual([line[0], line[2]]);
+  expect(runAllSteps(simplifyPath(line, 3))).toEqual([line[0], line[2]]);
 });
 
 it('keeps a point beyond the tolerance', () => {
   const line = createLinePoints([0, 0], [100, 3.1], [200, 0]);
 
-  expect(simplifyPath(line, 3)).toEqual(line);
+  expect(runAllSteps(simplifyPath(line, 3))).toEqual(line);
 });
 
 it('keeps every turnaround of repeats on one straight line', () => {
@@ -24,7 +25,7 @@ it('keeps every turnaround of repeats on one straight line', () => {
     [1000, 0],
   );
 
-  expect(simplifyPath(line, 3)).toEqual(line);
+  expect(runAllSteps(simplifyPath(line, 3))).toEqual(line);
 });
 
 it.each([
@@ -36,7 +37,11 @@ it.each([
     elevationM: elevationsM[index],
   }));
 
-  expect(simplifyPath(line, 3)).toEqual([line[0], line[2], line[4]]);
+  expect(runAllSteps(simplifyPath(line, 3))).toEqual([
+    line[0],
+    line[2],
+    line[4],
+  ]);
 });
 
 it('keeps the length of 25 laps of a 400 m circle', () => {
@@ -51,7 +56,9 @@ it('keeps the length of 25 laps of a 400 m circle', () => {
     ]),
   );
 
-  expect(computeLineLengthM(simplifyPath(line, 3))).toBeGreaterThan(9800);
+  expect(
+    computeLineLengthM(runAllSteps(simplifyPath(line, 3))),
+  ).toBeGreaterThan(9800);
 });
 
 it('treats a line across the antimeridian as straight', () => {
@@ -61,9 +68,11 @@ it('treats a line across the antimeridian as straight', () => {
     lng,
   }));
 
-  expect(simplifyPath(line, 3)).toEqual([line[0], line[3]]);
+  expect(runAllSteps(simplifyPath(line, 3))).toEqual([line[0], line[3]]);
 });
 
 it('handles a zigzag of 20,000 points without overflowing the stack', () => {
-  expect(simplifyPath(createZigzag(20_000, 50), 3)).toHaveLength(20_000);
+  expect(runAllSteps(simplifyPath(createZigzag(20_000, 50), 3))).toHaveLength(
+    20_000,
+  );
 });

@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 import { computePlanarOffset } from '../geometry/positions';
 import type { LatLng } from '../geometry/types';
-import { runAllSteps, type Steps } from '../steps/steps';
+import type { Steps } from '../steps/steps';
 
 /** On a regular zigzag, Douglas-Peucker takes quadratic time and recurses once for each point. */
 const MAX_BATCH_POINT_COUNT = 1000;
@@ -19,14 +19,7 @@ interface Vertex {
 }
 
 /** Removes points within `toleranceM` of the remaining line, except turnarounds, summits and dips. */
-export function simplifyPath<Point extends PathPoint>(
-  line: readonly Point[],
-  toleranceM: number,
-): Point[] {
-  return runAllSteps(simplifyPathInSteps(line, toleranceM));
-}
-
-export function* simplifyPathInSteps<Point extends PathPoint>(
+export function* simplifyPath<Point extends PathPoint>(
   line: readonly Point[],
   toleranceM: number,
 ): Steps<Point[]> {

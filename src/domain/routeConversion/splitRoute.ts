@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_M } from '../geometry/distance';
 import type { LatLng } from '../geometry/types';
-import { createGuidancePlan } from '../guidance/guidancePlan';
+import { planPath } from '../guidance/guidancePlan';
 import {
   comparePathLocations,
   findLocationIndex,
@@ -46,7 +46,7 @@ export function* splitRoute(
   if (partCount === 1) {
     return [whole];
   }
-  const { path } = createGuidancePlan({ points: whole.path, loop: false });
+  const path = planPath({ points: whole.path, loop: false });
   const groups = divideEvenly(
     yield* locateInnerPoints(path, whole.markers),
     partCount,

@@ -1,4 +1,5 @@
 import { createPosition } from '../../../test/factories/routes';
+import { runAllSteps } from '../../../test/runAllSteps';
 import { computeLineLengthM } from '../geometry/distance';
 import { buildTrackLines } from './trackLines';
 
@@ -22,7 +23,7 @@ it('keeps the corners and drops the points between them', () => {
     createPosition(100, 100),
   ];
 
-  expect(buildTrackLines([[start, middle, corner, end]])).toEqual([
+  expect(runAllSteps(buildTrackLines([[start, middle, corner, end]]))).toEqual([
     [start, corner, end],
   ]);
 });
@@ -33,21 +34,21 @@ it('draws no line between two segments', () => {
     [createPosition(4000, 0), createPosition(5000, 0)],
   ];
 
-  expect(buildTrackLines(segments)).toEqual(segments);
+  expect(runAllSteps(buildTrackLines(segments))).toEqual(segments);
 });
 
 it('omits a segment of one point', () => {
-  expect(buildTrackLines([[createPosition(0, 0)]])).toEqual([]);
+  expect(runAllSteps(buildTrackLines([[createPosition(0, 0)]]))).toEqual([]);
 });
 
 it('reduces 36,000 points to at most 2,000 vertices', () => {
   expect(
-    buildTrackLines([createLaps(36_000)]).flat().length,
+    runAllSteps(buildTrackLines([createLaps(36_000)])).flat().length,
   ).toBeLessThanOrEqual(2000);
 });
 
 it('keeps every lap of a 108 km track', () => {
-  const [line] = buildTrackLines([createLaps(36_000)]);
+  const [line] = runAllSteps(buildTrackLines([createLaps(36_000)]));
 
   expect(computeLineLengthM(line)).toBeGreaterThan(0.9 * 108_000);
 });
@@ -55,5 +56,7 @@ it('keeps every lap of a 108 km track', () => {
 it('stays within 2,000 vertices with 1,500 segments', () => {
   const segments = Array.from({ length: 1500 }, () => createLaps(5));
 
-  expect(buildTrackLines(segments).flat().length).toBeLessThanOrEqual(2000);
+  expect(
+    runAllSteps(buildTrackLines(segments)).flat().length,
+  ).toBeLessThanOrEqual(2000);
 });

@@ -1,5 +1,6 @@
 import type { LatLng } from '../geometry/types';
 import { simplifyPath } from '../routeConversion/simplifyPath';
+import type { Steps } from '../steps/steps';
 
 const MAX_VERTEX_COUNT = 2000;
 /** A line keeps at least two vertices, so the vertex limit needs a line limit. */
@@ -10,9 +11,11 @@ const INITIAL_TOLERANCE_M = 1.5;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 
 /** One line for each segment, with at most `MAX_VERTEX_COUNT` vertices in total. */
-export function buildTrackLines(segments: readonly LatLng[][]): LatLng[][] {
+export function* buildTrackLines(
+  segments: readonly LatLng[][],
+): Steps<LatLng[][]> {
   const stride = Math.ceil(countVertices(segments) / MAX_CANDIDATE_COUNT);
-  let lines = selectDrawnSegments(segments).map(segment =>
+  const lines = selectDrawnSegments(segments).map(segment =>
     segment
       .filter(
         (_, index) => index % stride === 0 || index === segment.length - 1,
@@ -22,7 +25,9 @@ export function buildTrackLines(segments: readonly LatLng[][]): LatLng[][] {
   );
   let toleranceM = INITIAL_TOLERANCE_M;
   do {
-    lines = lines.map(line => simplifyPath(line, toleranceM));
+    for (const [index, line] of lines.entries()) {
+      lines[index] = yield* simplifyPath(line, toleranceM);
+    }
     toleranceM *= TOLERANCE_GROWTH_FACTOR;
   } while (countVertices(lines) > MAX_VERTEX_COUNT);
   return lines;

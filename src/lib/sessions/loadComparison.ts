@@ -9,6 +9,7 @@ import { buildTrackLines } from '../../domain/sessions/trackLines';
 import { splitTrackSegments } from '../../domain/sessions/trackSegments';
 import type { SqlExecutor } from '../../services/SqlConnection';
 import { yieldToEventLoop } from '../files/yieldToEventLoop';
+import { runStepsInSlices } from '../runStepsInSlices';
 import { findSessionWithRoute } from './findSessionWithRoute';
 
 /** Reads no tracks. Null when the existing ones of `sessionIds` cannot be compared. */
@@ -30,9 +31,9 @@ export async function loadComparedTracks(
   const tracks: LatLng[][][] = [];
   for (const sessionId of sessionIds) {
     const blocks = await readTrackBlocks(executor, sessionId);
-    const positions = blocks.flatMap(decodeTrackPositions);
+    const segments = splitTrackSegments(blocks.flatMap(decodeTrackPositions));
     await yieldToEventLoop();
-    tracks.push(buildTrackLines(splitTrackSegments(positions)));
+    tracks.push(await runStepsInSlices(buildTrackLines(segments)));
     await yieldToEventLoop();
   }
   return tracks;

@@ -11,6 +11,7 @@ import { splitTrackSegments } from '../../domain/sessions/trackSegments';
 import type { Session } from '../../domain/sessions/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
 import { yieldToEventLoop } from '../files/yieldToEventLoop';
+import { runStepsInSlices } from '../runStepsInSlices';
 import { loadTrack } from './loadTrack';
 
 /** What the map and the charts show of a track. Its size does not grow with the track. */
@@ -27,7 +28,7 @@ export async function loadTrackAnalysis(
   const track = await loadTrack(executor, session.id);
   await yieldToEventLoop();
   const segments = splitTrackSegments(track);
-  const lines = buildTrackLines(segments);
+  const lines = await runStepsInSlices(buildTrackLines(segments));
   await yieldToEventLoop();
   const heartRateSamples = buildHeartRateSamples(session, track);
   await yieldToEventLoop();
