@@ -1,4 +1,7 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRequestConfirmation } from '../components/common/ConfirmationProvider';
 import { useRuntime } from '../context/RuntimeContext';
 import { useSettingsStore } from '../context/SettingsContext';
 import {
@@ -66,6 +69,7 @@ export function useBackupRestore(): BackupRestore {
       }
     },
   });
+  useStopConfirmation(restore.isPending);
 
   return {
     state,
@@ -74,4 +78,20 @@ export function useBackupRestore(): BackupRestore {
     startRestore: restore.mutate,
     dismissBackup: () => setState({ status: 'idle' }),
   };
+}
+
+/** Leaving the screen cancels a restore and rolls it back, so the user is asked first. */
+function useStopConfirmation(isRestoring: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useRequestConfirmation();
+  usePreventRemove(isRestoring, ({ data }) =>
+    requestConfirmation({
+      title: t('backup.restore.confirmStop.title'),
+      message: t('backup.restore.confirmStop.message'),
+      confirmLabel: t('backup.restore.confirmStop.confirm'),
+      cancelLabel: t('backup.restore.confirmStop.cancel'),
+      onConfirm: () => navigation.dispatch(data.action),
+    }),
+  );
 }

@@ -76,6 +76,7 @@ function useRegionSaving(
   const navigation = useNavigation();
   const updateSettings = useSettingsStore(state => state.updateSettings);
   const { mutate: saveSettings } = useWriteMutation({
+    allowsOverlap: true,
     operationName: 'Map region save',
     mutationFn: updateSettings,
   });

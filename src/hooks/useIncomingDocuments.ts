@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useDismissConfirmation } from '../components/common/ConfirmationProvider';
 import { useRuntime } from '../context/RuntimeContext';
 import type { PhoneNavigation } from '../navigation/types';
 
@@ -7,12 +8,14 @@ import type { PhoneNavigation } from '../navigation/types';
 export function useIncomingDocuments(): void {
   const { documentSource } = useRuntime();
   const navigation = useNavigation<PhoneNavigation>();
+  const dismissConfirmation = useDismissConfirmation();
 
   useEffect(
     () =>
-      documentSource.onDocumentOpen(document =>
-        navigation.push('RouteImport', { document }),
-      ),
-    [documentSource, navigation],
+      documentSource.onDocumentOpen(document => {
+        dismissConfirmation();
+        navigation.push('RouteImport', { document });
+      }),
+    [dismissConfirmation, documentSource, navigation],
   );
 }

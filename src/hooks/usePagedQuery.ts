@@ -3,7 +3,7 @@ import {
   useInfiniteQuery,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
@@ -28,7 +28,9 @@ export function usePagedQuery<Item>({
   const {
     status,
     data,
+    dataUpdatedAt,
     isPlaceholderData,
+    isFetching,
     hasNextPage,
     fetchNextPage,
     refetch,
@@ -40,16 +42,29 @@ export function usePagedQuery<Item>({
       lastPage.length === pageSize ? pages.length : undefined,
     placeholderData: keepPreviousData,
   });
+  const pageCount = data?.pages.length ?? 0;
+  const [requestedPageCount, setRequestedPageCount] = useState(1);
+  if (isPlaceholderData && requestedPageCount > 1) {
+    setRequestedPageCount(1);
+  }
+
+  // A list reports its end once, so a request during a reload waits until the reload has ended.
+  const isNextPageDue =
+    status === 'success' &&
+    hasNextPage &&
+    !isFetching &&
+    pageCount < requestedPageCount;
+  useEffect(() => {
+    if (isNextPageDue) {
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }, [fetchNextPage, isNextPageDue, dataUpdatedAt]);
 
   return {
     status,
     items: useMemo(() => data?.pages.flat() ?? [], [data]),
     isOutdated: isPlaceholderData,
-    loadNextPage: () => {
-      if (hasNextPage) {
-        void fetchNextPage({ cancelRefetch: false });
-      }
-    },
+    loadNextPage: () => setRequestedPageCount(pageCount + 1),
     reloadPages: () => void refetch(),
   };
 }

@@ -54,7 +54,7 @@ export function useRouteActions({
     operationName: 'Route deletion',
     mutationFn: () => deleteRoute(runtime, route.id),
     onSuccess: () => {
-      navigation.popToTop();
+      navigation.goBack();
       showToast({ kind: 'success', message: t('routes.detail.deleted') });
     },
   });

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../components/common/ToastProvider';
 import { useRuntime } from '../context/RuntimeContext';
@@ -10,6 +11,8 @@ interface WriteMutationOptions<Result, Variables> {
   onSuccess?: (result: Result) => void;
   /** The `topOffset` of the failure toast. */
   toastTopOffset?: number;
+  /** By default a call during a write is ignored, so that a double tap writes once. */
+  allowsOverlap?: boolean;
 }
 
 /** Runs a write to the database or the file system. A failure shows "Storage full" and is logged. */
@@ -18,6 +21,7 @@ export function useWriteMutation<Result, Variables = void>({
   mutationFn,
   onSuccess,
   toastTopOffset,
+  allowsOverlap = false,
 }: WriteMutationOptions<Result, Variables>): UseMutationResult<
   Result,
   Error,
@@ -26,10 +30,15 @@ export function useWriteMutation<Result, Variables = void>({
   const { t } = useTranslation();
   const { diagnostics } = useRuntime();
   const showToast = useShowToast();
+  // `isPending` is rendered one task later, too late for a second tap that is already queued.
+  const isWritingRef = useRef(false);
 
-  return useMutation({
+  const mutation = useMutation({
     mutationFn,
     onSuccess,
+    onSettled: () => {
+      isWritingRef.current = false;
+    },
     onError: error => {
       diagnostics.logEvent(`${operationName} failed`, error);
       showToast({
@@ -40,4 +49,17 @@ export function useWriteMutation<Result, Variables = void>({
       });
     },
   });
+
+  const { mutate: startMutation } = mutation;
+  const mutate = useCallback<typeof startMutation>(
+    (...args) => {
+      if (allowsOverlap || !isWritingRef.current) {
+        isWritingRef.current = true;
+        startMutation(...args);
+      }
+    },
+    [allowsOverlap, startMutation],
+  );
+
+  return { ...mutation, mutate };
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createBackupText } from '../../test/createBackupText';
 import { createTestPhone } from '../../test/createTestPhone';
 import { createRoute } from '../../test/factories/routes';
+import { flushUpdates } from '../../test/flushUpdates';
 import { pressControl } from '../../test/pressControl';
 import { renderPhoneApp } from '../../test/renderPhoneApp';
 
@@ -25,6 +26,7 @@ async function chooseBackup(editText = (text: string) => text) {
     uri: phone.fileSystem.addExternalFile(fileName, editText(backupText)),
   };
   await pressControl('Choose a backup');
+  return phone;
 }
 
 it('opens the share sheet on a backup', async () => {
@@ -58,6 +60,23 @@ it('lists a restored route in the restored unit', async () => {
   await pressControl('Back');
 
   expect(screen.getByText('0.69 mi')).toBeOnTheScreen();
+});
+
+it('asks before leaving during a restore', async () => {
+  const phone = await chooseBackup();
+  const endRead = jest.fn();
+  jest.spyOn(phone.fileSystem, 'readBytes').mockReturnValue(
+    new Promise((_resolve, reject) => {
+      endRead.mockImplementation(() => reject(new Error('EIO')));
+    }),
+  );
+  await pressControl('Restore');
+
+  await pressControl('Back');
+  endRead();
+  await flushUpdates();
+
+  expect(screen.getByText('Stop restoring?')).toBeOnTheScreen();
 });
 
 it('names the cause of refusing a truncated backup', async () => {

@@ -22,6 +22,7 @@ export function SettingsScreen({
   const update = useWriteMutation({
     operationName: 'Settings save',
     mutationFn: updateSettings,
+    allowsOverlap: true,
   });
   // A control shows its new value during the write, and returns to the stored one on failure.
   const settings = update.isPending

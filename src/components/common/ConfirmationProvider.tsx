@@ -1,6 +1,6 @@
 import {
   createContext,
-  useCallback,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -11,7 +11,12 @@ import { useRequiredContext } from './useRequiredContext';
 
 type RequestConfirmation = (confirmation: Confirmation) => void;
 
-const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+interface ConfirmationActions {
+  requestConfirmation: RequestConfirmation;
+  dismissConfirmation: () => void;
+}
+
+const ConfirmationContext = createContext<ConfirmationActions | null>(null);
 
 export function ConfirmationProvider({
   children,
@@ -22,17 +27,20 @@ export function ConfirmationProvider({
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    nextConfirmation => {
-      Keyboard.dismiss();
-      setConfirmation(nextConfirmation);
-      setIsOpen(true);
-    },
+  const actions = useMemo<ConfirmationActions>(
+    () => ({
+      requestConfirmation: nextConfirmation => {
+        Keyboard.dismiss();
+        setConfirmation(nextConfirmation);
+        setIsOpen(true);
+      },
+      dismissConfirmation: () => setIsOpen(false),
+    }),
     [],
   );
 
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={actions}>
       <View aria-hidden={isOpen} collapsable={false} style={styles.content}>
         {children}
       </View>
@@ -48,7 +56,13 @@ export function ConfirmationProvider({
 }
 
 export function useRequestConfirmation(): RequestConfirmation {
-  return useRequiredContext(ConfirmationContext, 'ConfirmationProvider');
+  return useRequiredContext(ConfirmationContext, 'ConfirmationProvider')
+    .requestConfirmation;
+}
+
+export function useDismissConfirmation(): () => void {
+  return useRequiredContext(ConfirmationContext, 'ConfirmationProvider')
+    .dismissConfirmation;
 }
 
 const styles = StyleSheet.create({

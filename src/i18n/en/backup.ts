@@ -21,8 +21,14 @@ export const backup = {
     summary: 'Backup from {{date}}',
     start: 'Restore',
     progress: 'Restoring',
-    done: 'Restored: {{counts}}',
+    done: 'Restored: {{counts}}. Open a route to send it to your watch.',
     unchanged: 'This phone already has every route and session in that backup.',
+    confirmStop: {
+      title: 'Stop restoring?',
+      message: 'If you leave before it finishes, nothing is restored.',
+      confirm: 'Stop and leave',
+      cancel: 'Keep restoring',
+    },
     refusals: {
       notBackup:
         'That file is not a Waylark backup. Choose a file named waylark-backup.',
