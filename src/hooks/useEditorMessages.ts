@@ -9,19 +9,25 @@ import {
 } from '../domain/routes/types';
 import type { RouteViolation } from '../domain/routes/validateRoute';
 
+export const EDITOR_TOAST_SCOPE = 'editor';
+
 interface EditorMessages {
   showMessage: (toast: Toast) => void;
   showViolation: (violation: RouteViolation) => void;
 }
 
-/** Toasts that leave the editor's live distance visible. */
+/** Toasts that leave the editor's live distance visible, and close with the editor. */
 export function useEditorMessages(): EditorMessages {
   const { t } = useTranslation();
   const showToast = useShowToast();
 
   return useMemo(() => {
     function showMessage(toast: Toast): void {
-      showToast({ ...toast, topOffset: CONTROL_ROW_HEIGHT });
+      showToast({
+        ...toast,
+        topOffset: CONTROL_ROW_HEIGHT,
+        scope: EDITOR_TOAST_SCOPE,
+      });
     }
 
     function showViolation(violation: RouteViolation): void {

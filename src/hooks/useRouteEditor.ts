@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useToastScope } from '../components/common/ToastProvider';
 import { useRouteDraftStore } from '../context/RouteDraftContext';
 import type { LatLng } from '../domain/geometry/types';
 import type { Place } from '../services/PlaceSearch';
 import { useCurrentLocation, type CurrentLocation } from './useCurrentLocation';
 import { useEditorCamera, type EditorCamera } from './useEditorCamera';
+import { EDITOR_TOAST_SCOPE } from './useEditorMessages';
 import { usePointInsertion, type PointInsertion } from './usePointInsertion';
 import { usePointSheet, type PointSheetState } from './usePointSheet';
 
@@ -47,6 +49,7 @@ export function useRouteEditor(isNewRoute: boolean): RouteEditorState {
   });
 
   useInsertionCentering(insertion.precedingPointId, camera);
+  useToastScope(EDITOR_TOAST_SCOPE);
 
   function openPanel(nextPanel: EditorPanel): void {
     if (nextPanel !== 'search') {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   drawShortRoute,
   getRouteSummary,
@@ -10,6 +10,7 @@ import {
   typeText,
 } from '../../test/editorActions';
 import { createRoute } from '../../test/factories/routes';
+import { flushUpdates } from '../../test/flushUpdates';
 import { pressControl } from '../../test/pressControl';
 
 async function addMarker(lng: number) {
@@ -68,6 +69,18 @@ describe('saving', () => {
       expect(screen.getByRole('heading', { name: 'Routes' })).toBeOnTheScreen();
     },
   );
+
+  it('stores one route for a double tap', async () => {
+    const phone = await openBlankEditor();
+    drawShortRoute();
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await flushUpdates();
+
+    expect(await readStoredRoutes(phone)).toHaveLength(1);
+  });
 
   it('updates a saved route in place', async () => {
     const route = createRoute();
@@ -160,6 +173,16 @@ describe('closing', () => {
     await pressControl('Keep editing');
 
     expect(getRouteSummary()).toHaveTextContent(/2 points/);
+  });
+
+  it('removes the Undo offer of a deleted point', async () => {
+    await openRouteEditor(createRoute());
+    fireEvent(screen.getByLabelText('Finish'), 'longPress');
+    await pressControl('Close editor');
+
+    await pressControl('Discard');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('leaves without saving when the user discards', async () => {

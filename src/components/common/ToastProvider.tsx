@@ -1,7 +1,7 @@
 import {
   createContext,
-  useCallback,
   useEffect,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -15,7 +15,12 @@ const LONG_DURATION_MS = 6000;
 
 type ShowToast = (toast: Toast) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+interface ToastActions {
+  showToast: ShowToast;
+  closeScope: (scope: string) => void;
+}
+
+const ToastContext = createContext<ToastActions | null>(null);
 
 export function ToastProvider({
   children,
@@ -26,11 +31,18 @@ export function ToastProvider({
   const [toast, setToast] = useState<Toast | null>(null);
   const [isVisible, setIsVisible] = useState(false);
 
-  const showToast = useCallback<ShowToast>(nextToast => {
-    setToast(nextToast);
-    setIsVisible(true);
-    AccessibilityInfo.announceForAccessibility(nextToast.message);
-  }, []);
+  const actions = useMemo<ToastActions>(
+    () => ({
+      showToast: nextToast => {
+        setToast(nextToast);
+        setIsVisible(true);
+        AccessibilityInfo.announceForAccessibility(nextToast.message);
+      },
+      closeScope: scope =>
+        setToast(current => (current?.scope === scope ? null : current)),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (toast === null) {
@@ -46,7 +58,7 @@ export function ToastProvider({
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={actions}>
       {children}
       {toast && (
         <ToastView
@@ -60,5 +72,11 @@ export function ToastProvider({
 }
 
 export function useShowToast(): ShowToast {
-  return useRequiredContext(ToastContext, 'ToastProvider');
+  return useRequiredContext(ToastContext, 'ToastProvider').showToast;
+}
+
+/** Removes a toast of `scope` when the calling component unmounts. */
+export function useToastScope(scope: string): void {
+  const { closeScope } = useRequiredContext(ToastContext, 'ToastProvider');
+  useEffect(() => () => closeScope(scope), [closeScope, scope]);
 }

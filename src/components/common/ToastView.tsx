@@ -36,6 +36,8 @@ export interface Toast {
   action?: LabelledAction;
   /** Moves the toast down, clear of a control under the header. */
   topOffset?: number;
+  /** The toast is removed with the component that passes this name to `useToastScope`. */
+  scope?: string;
 }
 
 interface ToastViewProps extends Toast {
