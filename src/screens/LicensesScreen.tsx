@@ -8,6 +8,7 @@ import { Divider } from '../components/common/Divider';
 import { ListRow } from '../components/common/ListRow';
 import { Screen } from '../components/common/Screen';
 import { Sheet } from '../components/common/Sheet';
+import { SheetBackground } from '../components/common/SheetBackground';
 import { TextButton } from '../components/common/TextButton';
 import type { PhoneScreenProps } from '../navigation/types';
 import { SCREEN_MARGIN } from '../styles/metrics';
@@ -23,30 +24,32 @@ export function LicensesScreen({
 
   return (
     <>
-      <Screen
-        title={t('settings.licenses.screenTitle')}
-        onBack={() => navigation.goBack()}
-      >
-        <FlatList
-          data={licenses}
-          keyExtractor={license => license.name}
-          ItemSeparatorComponent={Divider}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: insets.bottom },
-          ]}
-          renderItem={({ item }) => (
-            <ListRow
-              title={item.name}
-              subtitle={item.licenseName}
-              onPress={() => {
-                setSelectedLicense(item);
-                setIsSheetOpen(true);
-              }}
-            />
-          )}
-        />
-      </Screen>
+      <SheetBackground isCovered={isSheetOpen}>
+        <Screen
+          title={t('settings.licenses.screenTitle')}
+          onBack={() => navigation.goBack()}
+        >
+          <FlatList
+            data={licenses}
+            keyExtractor={license => license.name}
+            ItemSeparatorComponent={Divider}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: insets.bottom },
+            ]}
+            renderItem={({ item }) => (
+              <ListRow
+                title={item.name}
+                subtitle={item.licenseName}
+                onPress={() => {
+                  setSelectedLicense(item);
+                  setIsSheetOpen(true);
+                }}
+              />
+            )}
+          />
+        </Screen>
+      </SheetBackground>
       <Sheet
         isOpen={isSheetOpen}
         title={selectedLicense.name}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MapCursorDot } from '../components/charts/MapCursorDot';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
+import { SheetBackground } from '../components/common/SheetBackground';
 import { MapDetailLayout } from '../components/map/MapDetailLayout';
 import { RouteOverlay } from '../components/map/RouteOverlay';
 import { RouteActionSheet } from '../components/routes/RouteActionSheet';
@@ -61,49 +62,51 @@ function LoadedRouteDetail({
 
   return (
     <>
-      <MapDetailLayout
-        fitPositions={route.points}
-        mapContent={
-          <>
-            <RouteOverlay route={route} />
-            <MapCursorDot mapCursor={mapCursor} />
-          </>
-        }
-        actions={
-          <IconButton
-            isFloating
-            icon={Ellipsis}
-            label={t('routes.detail.moreActions')}
-            onPress={() => setIsMenuOpen(true)}
+      <SheetBackground isCovered={isMenuOpen}>
+        <MapDetailLayout
+          fitPositions={route.points}
+          mapContent={
+            <>
+              <RouteOverlay route={route} />
+              <MapCursorDot mapCursor={mapCursor} />
+            </>
+          }
+          actions={
+            <IconButton
+              isFloating
+              icon={Ellipsis}
+              label={t('routes.detail.moreActions')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          }
+          onBack={() => navigation.goBack()}
+        >
+          <RouteSessionList
+            detail={detail}
+            header={
+              <RouteOverview
+                detail={detail}
+                mapCursor={mapCursor}
+                onEdit={() =>
+                  navigation.navigate('RouteEditor', { routeId: route.id })
+                }
+              />
+            }
+            footer={
+              <Button
+                variant="destructiveText"
+                icon={Trash}
+                label={t('routes.detail.deleteRoute')}
+                onPress={actions.confirmDeletion}
+              />
+            }
+            onOpen={handleOpenSession}
+            onCompare={sessionIds =>
+              navigation.navigate('Compare', { sessionIds })
+            }
           />
-        }
-        onBack={() => navigation.goBack()}
-      >
-        <RouteSessionList
-          detail={detail}
-          header={
-            <RouteOverview
-              detail={detail}
-              mapCursor={mapCursor}
-              onEdit={() =>
-                navigation.navigate('RouteEditor', { routeId: route.id })
-              }
-            />
-          }
-          footer={
-            <Button
-              variant="destructiveText"
-              icon={Trash}
-              label={t('routes.detail.deleteRoute')}
-              onPress={actions.confirmDeletion}
-            />
-          }
-          onOpen={handleOpenSession}
-          onCompare={sessionIds =>
-            navigation.navigate('Compare', { sessionIds })
-          }
-        />
-      </MapDetailLayout>
+        </MapDetailLayout>
+      </SheetBackground>
       <RouteActionSheet
         isOpen={isMenuOpen}
         detail={detail}

@@ -4,13 +4,11 @@ import { radii, spacing } from '../../styles/metrics';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { AppText } from '../common/AppText';
-import {
-  CHART_HEIGHT,
-  type ChartLayout,
-  type ChartSeries,
-} from './chartLayout';
+import type { ChartLayout, ChartSeries } from './chartLayout';
 
 const DOT_SIZE = 12;
+/** With one line of text. A second line extends down, over the plot. */
+const TOOLTIP_HEIGHT = 30;
 
 interface ChartCursorProps {
   series: ChartSeries[];
@@ -82,11 +80,11 @@ const createStyles = ({ colors }: Theme) =>
       width: DOT_SIZE,
     },
     tooltipRow: {
-      bottom: CHART_HEIGHT,
       flexDirection: 'row',
       left: -spacing.sm,
       position: 'absolute',
       right: -spacing.sm,
+      top: -TOOLTIP_HEIGHT,
     },
     tooltip: {
       backgroundColor: colors.inverseSurface,

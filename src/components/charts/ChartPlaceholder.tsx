@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { Spinner } from '../common/Spinner';
 import { CHART_HEIGHT } from './chartLayout';
 
 /** Has the size of a chart, so that nothing moves when the chart replaces it. */
@@ -10,9 +11,9 @@ export function ChartPlaceholder(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <ActivityIndicator
-      aria-label={t('sessions.chart.loading')}
-      color={colors.mutedText}
+    <Spinner
+      label={t('sessions.chart.loading')}
+      color="mutedText"
       style={[styles.placeholder, { backgroundColor: colors.inputBackground }]}
     />
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import {
   GestureDetector,
@@ -6,8 +6,13 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import { findNearestSampleIndex } from '../../domain/charts/chartSamples';
+import { spacing } from '../../styles/metrics';
 import { ChartCursor } from './ChartCursor';
-import type { ChartLayout, ChartSeries } from './chartLayout';
+import {
+  CHART_HEIGHT,
+  type ChartLayout,
+  type ChartSeries,
+} from './chartLayout';
 
 /** A touch that first moves this far horizontally is a drag; vertically, it scrolls the screen. */
 const DRAG_THRESHOLD = 8;
@@ -17,6 +22,7 @@ const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartSliderProps {
   label: string;
+  summary: ReactNode;
   series: ChartSeries[];
   layout: ChartLayout;
   describeSample: (sampleIndex: number) => string;
@@ -26,6 +32,7 @@ interface ChartSliderProps {
 /** Covers a plot and selects one of its samples. The selection re-renders nothing outside it. */
 export function ChartSlider({
   label,
+  summary,
   series,
   layout,
   describeSample,
@@ -58,26 +65,33 @@ export function ChartSlider({
 
   const text = describeSample(sampleIndex);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <>
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={text}
-        accessibilityActions={SCREEN_READER_ACTIONS}
-        onAccessibilityAction={handleAction}
-        style={styles.slider}
+        style={[styles.summary, selectedIndex !== null && styles.hiddenSummary]}
       >
-        {selectedIndex !== null && (
-          <ChartCursor
-            series={series}
-            layout={layout}
-            sampleIndex={sampleIndex}
-            text={text}
-          />
-        )}
+        {summary}
       </View>
-    </GestureDetector>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-valuetext={text}
+          accessibilityActions={SCREEN_READER_ACTIONS}
+          onAccessibilityAction={handleAction}
+          style={styles.slider}
+        >
+          {selectedIndex !== null && (
+            <ChartCursor
+              series={series}
+              layout={layout}
+              sampleIndex={sampleIndex}
+              text={text}
+            />
+          )}
+        </View>
+      </GestureDetector>
+    </>
   );
 }
 
@@ -104,5 +118,7 @@ function useSliderGesture(
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1 },
+  summary: { marginBottom: spacing.sm },
+  hiddenSummary: { opacity: 0 },
+  slider: { height: CHART_HEIGHT },
 });

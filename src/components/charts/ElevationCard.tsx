@@ -44,22 +44,24 @@ export function ElevationCard({
       title={t('sessions.elevation.title')}
       note={note}
     >
-      <StatisticGrid>
-        <Statistic
-          label={t('sessions.elevation.ascent')}
-          {...formatElevation(ascentM)}
-        />
-        <Statistic
-          label={t('sessions.elevation.highest')}
-          {...formatElevation(rangeM.max)}
-        />
-        <Statistic
-          label={t('sessions.elevation.lowest')}
-          {...formatElevation(rangeM.min)}
-        />
-      </StatisticGrid>
       <LineChart
         label={t('sessions.elevation.chart')}
+        summary={
+          <StatisticGrid>
+            <Statistic
+              label={t('sessions.elevation.ascent')}
+              {...formatElevation(ascentM)}
+            />
+            <Statistic
+              label={t('sessions.elevation.highest')}
+              {...formatElevation(rangeM.max)}
+            />
+            <Statistic
+              label={t('sessions.elevation.lowest')}
+              {...formatElevation(rangeM.min)}
+            />
+          </StatisticGrid>
+        }
         series={[
           { id: 'elevation', samples, color: colors.routeLine, isFilled: true },
         ]}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapCursorStore } from '../../stores/mapCursorStore';
 import {
@@ -12,6 +12,8 @@ import { ChartSlider } from './ChartSlider';
 interface LineChartProps extends ChartData {
   /** The accessible name. */
   label: string;
+  /** Shown above the plot. The tooltip replaces it while a sample is selected. */
+  summary: ReactNode;
   /** The text of the tooltip, which is also what a screen reader announces. */
   describeSample: (sampleIndex: number) => string;
   mapCursor?: MapCursorStore;
@@ -19,6 +21,7 @@ interface LineChartProps extends ChartData {
 
 export function LineChart({
   label,
+  summary,
   describeSample,
   mapCursor,
   ...data
@@ -37,15 +40,13 @@ export function LineChart({
   }
 
   return (
-    <View
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.chart}
-    >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View aria-hidden style={styles.plot}>
         {width > 0 && <ChartPlot data={data} layout={layout} />}
       </View>
       <ChartSlider
         label={label}
+        summary={summary}
         series={data.series}
         layout={layout}
         describeSample={describeSample}
@@ -56,5 +57,5 @@ export function LineChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT },
+  plot: { bottom: 0, height: CHART_HEIGHT, position: 'absolute' },
 });

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, radii } from '../../styles/metrics';
 import { getCardSurface, getFloatingSurface } from '../../styles/surfaces';
-import type { Theme } from '../../styles/theme';
+import { useTheme, type Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
@@ -16,6 +16,8 @@ interface IconButtonProps {
   /** For a button above a map. */
   isFloating?: boolean;
   isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
 }
 
 export function IconButton({
@@ -24,20 +26,27 @@ export function IconButton({
   onPress,
   isFloating = false,
   isDisabled = false,
+  isBusy = false,
 }: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   return (
     <PressableSurface
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[
         styles.button,
         isFloating && styles.floating,
-        isDisabled && styles.disabled,
+        (isDisabled || isBusy) && styles.disabled,
       ]}
     >
-      <Icon icon={icon} color={isDisabled ? 'plannedLine' : 'text'} />
+      {isBusy ? (
+        <ActivityIndicator color={colors.text} />
+      ) : (
+        <Icon icon={icon} color={isDisabled ? 'plannedLine' : 'text'} />
+      )}
     </PressableSurface>
   );
 }

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/metrics';
-import { useTheme } from '../../styles/theme';
+import { Spinner } from './Spinner';
 
 export function LoadingState(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.accentText}
+    <Spinner
+      label={t('common.loading')}
       size="large"
       style={styles.indicator}
     />

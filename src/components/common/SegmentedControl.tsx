@@ -8,8 +8,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 
-/** Three labels with icons fit a 360-point screen up to this scale. */
-const MAX_LABEL_FONT_SCALE = 1.15;
+/** Up to this scale, a label that wraps below its icon still fits the segment's height. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -74,13 +74,15 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.pill,
       flexDirection: 'row',
     },
-    touchArea: { flexGrow: 1, padding: 3 },
+    touchArea: { flexGrow: 1, flexShrink: 1, padding: 3 },
     segment: {
+      alignContent: 'center',
       alignItems: 'center',
       backgroundColor: colors.inputBackground,
       borderRadius: radii.pill,
+      columnGap: 5,
       flexDirection: 'row',
-      gap: 5,
+      flexWrap: 'wrap',
       justifyContent: 'center',
       minHeight: 40,
       paddingHorizontal: spacing.xs,

@@ -63,11 +63,18 @@ function SheetPanel({
     outputRange: [panelHeight, 0],
   });
 
+  // Setting `progress` on a closing sheet would stop its exit animation and leave it mounted.
   const dragGesture = usePanGesture({
     activeOffsetY: 8,
-    onUpdate: ({ translationY }) =>
-      progress.setValue(1 - Math.max(0, translationY) / panelHeight),
+    onUpdate: ({ translationY }) => {
+      if (isOpen) {
+        progress.setValue(1 - Math.max(0, translationY) / panelHeight);
+      }
+    },
     onDeactivate: ({ translationY }) => {
+      if (!isOpen) {
+        return;
+      }
       // The panel also springs back when `onClose` keeps the sheet open to ask a question.
       Animated.spring(progress, {
         toValue: 1,
@@ -82,7 +89,7 @@ function SheetPanel({
 
   return (
     <View
-      aria-modal={isModal && isOpen}
+      accessibilityViewIsModal={isModal && isOpen}
       onAccessibilityEscape={onClose}
       style={[styles.overlay, !isOpen && styles.closingOverlay]}
     >

@@ -3,16 +3,16 @@ import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LatLng } from '../../domain/geometry/types';
 import type { Comparison } from '../../domain/sessions/comparison';
 import { useRouteQuery } from '../../hooks/useRouteQuery';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { MapCursorStore } from '../../stores/mapCursorStore';
 import { spacing } from '../../styles/metrics';
-import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { Spinner } from '../common/Spinner';
 import { ReviewScrollView } from '../sessions/ReviewScrollView';
 import { TrackStatusBanner } from '../sessions/TrackStatusBanner';
 import { CompareSplitsCard } from './CompareSplitsCard';
@@ -74,7 +74,6 @@ function CompareTitle({
   isLoading: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const routeCopy = sessions[0].route;
   const route = useRouteQuery(routeCopy.id).data ?? routeCopy;
   return (
@@ -90,12 +89,7 @@ function CompareTitle({
           )}
         </AppText>
       </View>
-      {isLoading && (
-        <ActivityIndicator
-          aria-label={t('sessions.compare.loadingTracks')}
-          color={colors.accentText}
-        />
-      )}
+      {isLoading && <Spinner label={t('sessions.compare.loadingTracks')} />}
     </View>
   );
 }

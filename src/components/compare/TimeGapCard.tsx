@@ -27,11 +27,12 @@ interface TimeGapCardProps {
 
 export function TimeGapCard(props: TimeGapCardProps): ReactElement {
   const { t } = useTranslation();
+  const noteKey = getNoteKey(props.comparison);
   return (
     <TitledCard
       icon={ChartSpline}
       title={t('sessions.compare.timeGaps.title')}
-      note={t(`sessions.compare.timeGaps.${getNoteKey(props.comparison)}`)}
+      note={noteKey && t(`sessions.compare.timeGaps.${noteKey}`)}
     >
       <TimeGapChart {...props} />
     </TitledCard>
@@ -41,11 +42,13 @@ export function TimeGapCard(props: TimeGapCardProps): ReactElement {
 function getNoteKey({
   timeGaps,
   samePathSessions,
-}: Comparison): 'tooFewFinished' | 'withoutPartial' | 'hint' {
+}: Comparison): 'tooFewFinished' | 'withoutPartial' | undefined {
   if (timeGaps.length === 0) {
     return 'tooFewFinished';
   }
-  return timeGaps.length < samePathSessions.length ? 'withoutPartial' : 'hint';
+  return timeGaps.length < samePathSessions.length
+    ? 'withoutPartial'
+    : undefined;
 }
 
 function TimeGapChart({
@@ -83,6 +86,11 @@ function TimeGapChart({
     <>
       <LineChart
         label={t('sessions.compare.timeGaps.chart')}
+        summary={
+          <AppText variant="caption" color="mutedText">
+            {t('sessions.compare.timeGaps.hint')}
+          </AppText>
+        }
         series={series}
         xAxis={createHorizontalAxis(
           timeGaps[0].route.totalDistanceM,

@@ -45,7 +45,7 @@ export function EditorMap({
   children,
 }: EditorMapProps): ReactElement {
   const { t } = useTranslation();
-  const [, foundColor, userColor] = useTheme().colors.trackColors;
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(Infinity);
   const padding = useMemo(
@@ -77,7 +77,7 @@ export function EditorMap({
         {userPosition && (
           <PressableDot
             position={userPosition}
-            color={userColor}
+            color={colors.userLocation}
             accessibilityLabel={t('editor.location.position')}
             onPress={() => onPress(userPosition)}
           />
@@ -85,7 +85,7 @@ export function EditorMap({
         {foundPlace && (
           <PressableDot
             position={foundPlace}
-            color={foundColor}
+            color={colors.foundPlace}
             accessibilityLabel={foundPlace.name}
             onPress={() => onPlacePress(foundPlace)}
           />

@@ -5,7 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRouteDraft } from '../../context/RouteDraftContext';
 import { toggleLoop } from '../../domain/routes/routeEditing';
 import {
@@ -16,12 +16,13 @@ import {
   spacing,
 } from '../../styles/metrics';
 import { getFloatingSurface } from '../../styles/surfaces';
-import { useTheme, type Theme } from '../../styles/theme';
+import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
+import { Spinner } from '../common/Spinner';
 
 interface EditorToolbarProps {
   isLocating: boolean;
@@ -35,7 +36,6 @@ export function EditorToolbar({
   onOpenLayers,
 }: EditorToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const canUndo = useRouteDraft(state => state.undoStack.length > 0);
   const canRedo = useRouteDraft(state => state.redoStack.length > 0);
@@ -67,10 +67,7 @@ export function EditorToolbar({
       />
       {isLocating ? (
         <View style={[styles.control, styles.spinner]}>
-          <ActivityIndicator
-            aria-label={t('editor.location.locating')}
-            color={colors.accentText}
-          />
+          <Spinner label={t('editor.location.locating')} />
         </View>
       ) : (
         <IconButton

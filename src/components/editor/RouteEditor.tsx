@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Route } from '../../domain/routes/types';
 import { useRouteEditor } from '../../hooks/useRouteEditor';
 import type { MapLayer } from '../../services/MapRenderer';
+import { SheetBackground } from '../common/SheetBackground';
 import { MapLayerSheet } from '../map/MapLayerSheet';
 import { DraftOverlay } from './DraftOverlay';
 import { EditorControls } from './EditorControls';
@@ -31,7 +32,7 @@ export function RouteEditor({
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isInert} collapsable={false} style={styles.fill}>
+      <SheetBackground isCovered={isInert}>
         <EditorMap
           camera={editor.camera}
           layer={layer}
@@ -55,7 +56,7 @@ export function RouteEditor({
           isSheetOpen={isSheetOpen}
           onClose={onClose}
         />
-      </View>
+      </SheetBackground>
       <PointListSheet
         isOpen={panel === 'pointList' && !pointSheet.isOpen}
         initialPointId={pointSheet.edit?.point.id}

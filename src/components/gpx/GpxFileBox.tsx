@@ -75,7 +75,7 @@ function FileStatus({ state }: { state: GpxFileState }): ReactElement {
   }
   return (
     <AppText
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="caption"
       color="mutedText"
       numberOfLines={1}

@@ -18,6 +18,7 @@ import { getShadow } from '../../styles/surfaces';
 import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { IconButton } from '../common/IconButton';
+import { SheetBackground } from '../common/SheetBackground';
 import { useBackPress } from '../common/useBackPress';
 import { AppMap } from './AppMap';
 import { MapLayerSheet } from './MapLayerSheet';
@@ -68,38 +69,42 @@ export function MapDetailLayout({
 
   return (
     <View style={styles.screen}>
-      <View style={isExpanded ? styles.expandedMap : styles.collapsedMap}>
-        <AppMap
-          cameraRef={cameraRef}
-          fitPositions={fitPositions}
-          layer={layer}
-          padding={{
-            ...mapInsets,
-            top: mapInsets.top + TOOLBAR_HEIGHT,
-            bottom: mapInsets.bottom + legendHeight,
-          }}
-        >
-          {mapContent}
-        </AppMap>
-        <View style={[styles.controls, mapInsets]}>
-          <MapToolbar
-            isExpanded={isExpanded}
-            actions={actions}
-            onBack={isExpanded ? toggleExpansion : onBack}
-            onToggleExpansion={toggleExpansion}
-            onOpenLayers={() => setIsLayerSheetOpen(true)}
-          />
-          <View
-            onLayout={event => setLegendHeight(event.nativeEvent.layout.height)}
-            style={styles.legend}
+      <SheetBackground isCovered={isLayerSheetOpen}>
+        <View style={isExpanded ? styles.expandedMap : styles.collapsedMap}>
+          <AppMap
+            cameraRef={cameraRef}
+            fitPositions={fitPositions}
+            layer={layer}
+            padding={{
+              ...mapInsets,
+              top: mapInsets.top + TOOLBAR_HEIGHT,
+              bottom: mapInsets.bottom + legendHeight,
+            }}
           >
-            {legend}
+            {mapContent}
+          </AppMap>
+          <View style={[styles.controls, mapInsets]}>
+            <MapToolbar
+              isExpanded={isExpanded}
+              actions={actions}
+              onBack={isExpanded ? toggleExpansion : onBack}
+              onToggleExpansion={toggleExpansion}
+              onOpenLayers={() => setIsLayerSheetOpen(true)}
+            />
+            <View
+              onLayout={event =>
+                setLegendHeight(event.nativeEvent.layout.height)
+              }
+              style={styles.legend}
+            >
+              {legend}
+            </View>
           </View>
         </View>
-      </View>
-      <View style={[styles.panel, isExpanded && styles.hiddenPanel]}>
-        {children}
-      </View>
+        <View style={[styles.panel, isExpanded && styles.hiddenPanel]}>
+          {children}
+        </View>
+      </SheetBackground>
       <MapLayerSheet
         isOpen={isLayerSheetOpen}
         layer={layer}

@@ -28,6 +28,8 @@ type RoutePinProps = PointRole &
     point: DraftPoint;
     isSelected: boolean;
     isLabelVisible: boolean;
+    /** Draws a checkpoint as a dot. */
+    isCrowded: boolean;
   };
 
 export const RoutePin = memo(
@@ -35,6 +37,7 @@ export const RoutePin = memo(
     point,
     isSelected,
     isLabelVisible,
+    isCrowded,
     onPress,
     onDrag,
     onDragEnd,
@@ -58,7 +61,7 @@ export const RoutePin = memo(
       onLongPress: onLongPress && (() => onLongPress(id)),
     };
 
-    if (role.type === 'waypoint' && !isSelected) {
+    if ((role.type === 'waypoint' || isCrowded) && !isSelected) {
       return <Marker {...markerProps} image={images.waypoint} />;
     }
     return (

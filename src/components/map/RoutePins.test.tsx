@@ -9,6 +9,7 @@ import { renderWithMap } from '../../../test/renderWithMap';
 import type { DraftPoint } from '../../domain/routes/types';
 import { AppMap } from './AppMap';
 import { RouteLine } from './RouteLine';
+import { RouteOverlay } from './RouteOverlay';
 import { RoutePins } from './RoutePins';
 
 const onDragEnd = jest.fn();
@@ -52,6 +53,37 @@ it('numbers the checkpoints between the start and the finish', async () => {
   await renderWithMap(createMap(points, 16));
 
   expect(screen.getByLabelText('Checkpoint 1')).toHaveTextContent('1');
+});
+
+describe('seven checkpoints 100 m apart', () => {
+  const points = Array.from({ length: 7 }, (_, index) =>
+    createCheckpoint(createPosition(100 * index, 0)),
+  );
+
+  // 100 m are 42 points at zoom 16 and 84 points at zoom 17.
+  it.each([
+    { zoom: 16, expectedNumbers: ['2', '4'] },
+    { zoom: 17, expectedNumbers: ['1', '2', '3', '4', '5'] },
+  ])(
+    'show the numbers $expectedNumbers at zoom $zoom',
+    async ({ zoom, expectedNumbers }) => {
+      await renderWithMap(
+        <AppMap initialRegion={{ lat: 0, lng: 0, zoom }}>
+          <RouteOverlay route={{ points, loop: false }} />
+        </AppMap>,
+      );
+
+      expect(screen.getAllByText(/^\d$/).map(text => text.children[0])).toEqual(
+        expectedNumbers,
+      );
+    },
+  );
+
+  it('keep their numbers where waypoints are drawn', async () => {
+    await renderWithMap(createMap(points, 16));
+
+    expect(screen.getAllByText(/^\d$/)).toHaveLength(5);
+  });
 });
 
 it('draws a marker with its emoji and label', async () => {

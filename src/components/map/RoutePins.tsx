@@ -7,6 +7,7 @@ import {
 } from '../../domain/routes/types';
 import { RoutePin, type RoutePinHandlers } from './RoutePin';
 import {
+  selectCrowdedCheckpoints,
   selectLabelledMarkers,
   selectVisiblePoints,
 } from './selectVisiblePoints';
@@ -30,6 +31,10 @@ export function RoutePins({
   const roles = assignPointRoles(route);
   const visiblePoints = selectVisiblePoints(route.points, kinds, viewport);
   const labelledMarkers = selectLabelledMarkers(visiblePoints, viewport);
+  // Where waypoints are drawn, a dot always means a waypoint.
+  const crowdedCheckpoints = kinds.includes('waypoint')
+    ? new Set()
+    : selectCrowdedCheckpoints(visiblePoints, viewport);
 
   return route.points.map((point, index) => {
     const role = roles[index];
@@ -42,6 +47,7 @@ export function RoutePins({
           point={point}
           isSelected={isSelected}
           isLabelVisible={isSelected || labelledMarkers.has(point)}
+          isCrowded={!isPathEnd && crowdedCheckpoints.has(point)}
           {...role}
           {...handlers}
         />

@@ -1,5 +1,6 @@
 import {
   selectIsolatedPositions,
+  selectSpacedPositions,
   thinPositions,
   type MapViewport,
 } from '../../domain/geometry/mapViewport';
@@ -12,6 +13,7 @@ const THINNING_BY_KIND = {
   marker: { maxUnthinnedCount: 6, cellSize: 64 },
 };
 const LABEL_CLEARANCE = { width: 170, height: 64 };
+const NUMBERING = { maxUnthinnedCount: 6, minDistance: 56 };
 
 export function selectVisiblePoints(
   points: readonly DraftPoint[],
@@ -36,4 +38,26 @@ export function selectLabelledMarkers(
 ): Set<DraftPoint> {
   const markers = [...visiblePoints].filter(point => point.kind === 'marker');
   return new Set(selectIsolatedPositions(markers, viewport, LABEL_CLEARANCE));
+}
+
+/** The checkpoints that are drawn as dots, because their numbered discs would hide the line. */
+export function selectCrowdedCheckpoints(
+  visiblePoints: Set<DraftPoint>,
+  viewport: MapViewport,
+): Set<DraftPoint> {
+  const checkpoints = [...visiblePoints].filter(
+    point => point.kind === 'checkpoint',
+  );
+  if (checkpoints.length <= NUMBERING.maxUnthinnedCount) {
+    return new Set();
+  }
+  // The first and the last are usually the start and the finish, which are always discs.
+  const spacedCheckpoints = selectSpacedPositions(
+    [checkpoints[0], ...checkpoints.slice(1).reverse()],
+    viewport,
+    NUMBERING.minDistance,
+  );
+  return new Set(
+    checkpoints.filter(point => !spacedCheckpoints.includes(point)),
+  );
 }

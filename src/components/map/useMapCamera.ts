@@ -7,14 +7,11 @@ import {
   useState,
   type Ref,
 } from 'react';
-import {
-  computeFitRegion,
-  WORLD_REGION,
-  type MapSize,
-} from '../../domain/geometry/cameraFit';
+import { WORLD_REGION, type MapSize } from '../../domain/geometry/cameraFit';
 import type { LatLng, MapRegion } from '../../domain/geometry/types';
 import type { MapCamera, MapCanvasProps } from '../../services/MapRenderer';
 import { useIsMotionReduced } from '../common/ReducedMotionProvider';
+import { computePinFitRegion } from './computePinFitRegion';
 
 export interface AppMapCamera {
   moveToRegion(region: MapRegion): void;
@@ -53,7 +50,7 @@ export function useMapCamera(
   const [mode, setMode] = useState<CameraMode>({ type: 'fitProp' });
   const positions = mode.type === 'fitProp' ? fitPositions : mode.positions;
   const fitRegion = useMemo(
-    () => positions && computeFitRegion(positions, { width, height }),
+    () => positions && computePinFitRegion(positions, { width, height }),
     [positions, width, height],
   );
   const [firstRegion] = useState(fitRegion ?? initialRegion ?? WORLD_REGION);

@@ -19,59 +19,26 @@ import { Statistic, StatisticGrid } from '../common/Statistic';
 
 const MIN_AXIS_SPAN_BPM = 20;
 
-interface HeartRateChartProps {
+interface HeartRateCardProps {
   session: Session;
+  /** Empty until the track has loaded. */
   samples: ChartSample[];
+  isLoading: boolean;
   mapCursor: MapCursorStore;
 }
 
-interface HeartRateCardProps extends HeartRateChartProps {
-  isLoading: boolean;
-}
-
 export function HeartRateCard({
-  isLoading,
-  ...chartProps
-}: HeartRateCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatHeartRate } = useQuantityFormatter();
-  const { avgHr, maxHr, minHr } = chartProps.session;
-  return (
-    <TitledCard
-      icon={HeartPulse}
-      iconColor="heartRate"
-      title={t('sessions.heartRate.title')}
-      note={avgHr === null ? t('sessions.heartRate.missing') : undefined}
-    >
-      <StatisticGrid>
-        <Statistic
-          label={t('sessions.heartRate.average')}
-          {...formatHeartRate(avgHr)}
-        />
-        <Statistic
-          label={t('sessions.heartRate.maximum')}
-          {...formatHeartRate(maxHr)}
-        />
-        <Statistic
-          label={t('sessions.heartRate.minimum')}
-          {...formatHeartRate(minHr)}
-        />
-      </StatisticGrid>
-      {avgHr !== null &&
-        (isLoading ? <ChartPlaceholder /> : <HeartRateChart {...chartProps} />)}
-    </TitledCard>
-  );
-}
-
-function HeartRateChart({
   session,
   samples,
+  isLoading,
   mapCursor,
-}: HeartRateChartProps): ReactElement | null {
+}: HeartRateCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatHeartRate } = useQuantityFormatter();
+  const hasHeartRate = session.avgHr !== null;
   const range = findValueRange(samples);
+  const statistics = <HeartRateStatistics session={session} />;
 
   function describeSample(sampleIndex: number): string {
     const { x, y } = samples[sampleIndex];
@@ -82,17 +49,58 @@ function HeartRateChart({
   }
 
   return (
-    range && (
-      <LineChart
-        label={t('sessions.heartRate.chart')}
-        series={[
-          { id: 'heartRate', samples, color: colors.heartRate, isFilled: true },
-        ]}
-        xAxis={createHorizontalAxis(session.movingDurationS, formatDuration)}
-        yAxis={createValueAxis(range, { minSpan: MIN_AXIS_SPAN_BPM })}
-        describeSample={describeSample}
-        mapCursor={mapCursor}
+    <TitledCard
+      icon={HeartPulse}
+      iconColor="heartRate"
+      title={t('sessions.heartRate.title')}
+      note={hasHeartRate ? undefined : t('sessions.heartRate.missing')}
+    >
+      {hasHeartRate && range ? (
+        <LineChart
+          label={t('sessions.heartRate.chart')}
+          summary={statistics}
+          series={[
+            {
+              id: 'heartRate',
+              samples,
+              color: colors.heartRate,
+              isFilled: true,
+            },
+          ]}
+          xAxis={createHorizontalAxis(session.movingDurationS, formatDuration)}
+          yAxis={createValueAxis(range, { minSpan: MIN_AXIS_SPAN_BPM })}
+          describeSample={describeSample}
+          mapCursor={mapCursor}
+        />
+      ) : (
+        statistics
+      )}
+      {hasHeartRate && isLoading && <ChartPlaceholder />}
+    </TitledCard>
+  );
+}
+
+function HeartRateStatistics({
+  session: { avgHr, maxHr, minHr },
+}: {
+  session: Session;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatHeartRate } = useQuantityFormatter();
+  return (
+    <StatisticGrid>
+      <Statistic
+        label={t('sessions.heartRate.average')}
+        {...formatHeartRate(avgHr)}
       />
-    )
+      <Statistic
+        label={t('sessions.heartRate.maximum')}
+        {...formatHeartRate(maxHr)}
+      />
+      <Statistic
+        label={t('sessions.heartRate.minimum')}
+        {...formatHeartRate(minHr)}
+      />
+    </StatisticGrid>
   );
 }

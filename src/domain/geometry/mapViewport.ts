@@ -73,6 +73,25 @@ export function selectIsolatedPositions<Position extends LatLng>(
   );
 }
 
+/** Keeps each of `positions` that is at least `minDistance` on screen from those kept before it. */
+export function selectSpacedPositions<Position extends LatLng>(
+  positions: readonly Position[],
+  viewport: MapViewport,
+  minDistance: number,
+): Position[] {
+  const pointsByPosition = new Map<Position, MapPoint>();
+  for (const position of positions) {
+    const point = projectToViewport(position, viewport);
+    const hasClearance = [...pointsByPosition.values()].every(
+      ({ x, y }) => Math.hypot(x - point.x, y - point.y) >= minDistance,
+    );
+    if (hasClearance) {
+      pointsByPosition.set(position, point);
+    }
+  }
+  return [...pointsByPosition.keys()];
+}
+
 function projectToViewport(
   position: LatLng,
   { centerLng, zoom }: MapViewport,
