@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { dependencies } from '../../package.json';
 import { createTestPhone } from '../../test/createTestPhone';
 import { createRoute } from '../../test/factories/routes';
@@ -86,7 +86,7 @@ describe('diagnostics', () => {
   it('can be turned off', async () => {
     await openSettings();
 
-    fireEvent(screen.getByRole('switch'), 'valueChange', false);
+    await pressControl('Anonymous diagnostics', 'switch');
     await pressControl('Diagnostics log');
 
     expect(

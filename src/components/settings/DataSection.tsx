@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
-import { useTheme } from '../../styles/theme';
 import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
 import { SettingsSection } from './SettingsSection';
+import { SwitchRow } from './SwitchRow';
 
 interface DataSectionProps {
   diagnosticsEnabled: boolean;
@@ -20,23 +19,15 @@ export function DataSection({
   onOpenBackup,
 }: DataSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <SettingsSection title={t('settings.data.title')} hasRows>
       <ListRow title={t('settings.data.backup')} onPress={onOpenBackup} />
       <Divider />
-      <ListRow
+      <SwitchRow
         title={t('settings.data.diagnostics')}
         subtitle={t('settings.data.diagnosticsHint')}
-        trailing={
-          <Switch
-            aria-label={t('settings.data.diagnostics')}
-            value={diagnosticsEnabled}
-            onValueChange={onDiagnosticsChange}
-            thumbColor={colors.switchThumb}
-            trackColor={{ true: colors.switchTrack, false: colors.plannedLine }}
-          />
-        }
+        isOn={diagnosticsEnabled}
+        onChange={onDiagnosticsChange}
       />
       <Divider />
       <ListRow
