@@ -11,14 +11,14 @@ import { deleteSession } from '../lib/sessions/deleteSession';
 import type { PhoneNavigation } from '../navigation/types';
 import { useWriteMutation } from './useWriteMutation';
 
-interface SessionActions {
+export interface SessionActionState {
   isExporting: boolean;
   startExport: () => void;
   confirmDeletion: () => void;
   openRouteConversion: () => void;
 }
 
-export function useSessionActions(session: Session): SessionActions {
+export function useSessionActions(session: Session): SessionActionState {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const navigation = useNavigation<PhoneNavigation>();

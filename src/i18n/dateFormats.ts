@@ -1,8 +1,8 @@
 import { getWallClockDate, type LocalTime } from '../domain/units/localTime';
 
 const DATE_STYLES = {
-  /** 07:12 */
-  time: { hour: 'numeric', minute: '2-digit' },
+  /** 07:12, or 7:12 AM */
+  time: { timeStyle: 'short' },
   /** 9 Jan */
   dayMonth: { day: 'numeric', month: 'short' },
   /** 9 Jan 2027 */

@@ -57,6 +57,31 @@ describe('the route', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    { nameLength: 20, fontSize: 23 },
+    { nameLength: 60, fontSize: 17 },
+  ])(
+    'has a name of $nameLength characters in size $fontSize',
+    async ({ nameLength, fontSize }) => {
+      const name = 'n'.repeat(nameLength);
+      await renderPhoneApp(
+        await createTestPhone({ routes: [createRoute({ name })] }),
+      );
+
+      await pressControl(new RegExp(name));
+
+      expect(screen.getByRole('heading', { name })).toHaveStyle({ fontSize });
+    },
+  );
+
+  it('is hidden from screen readers behind its menu', async () => {
+    await openRouteDetail();
+
+    await pressControl('More actions');
+
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+
   it('opens its copy after Duplicate', async () => {
     await openRouteDetail();
 
@@ -119,6 +144,24 @@ describe('the Sessions list', () => {
     expect(
       await screen.findByRole('button', { name: new RegExp(badgeLabel) }),
     ).toHaveTextContent(expectedDuration);
+  });
+
+  it('names the route time in the Best badge', async () => {
+    await openRouteDetail([{ movingDurationS: 1300, routeDurationS: 988 }]);
+
+    expect(await screen.findByText('Best 16:28')).toBeOnTheScreen();
+  });
+
+  it('adds the start time only to sessions that share a date', async () => {
+    await openRouteDetail([
+      { startAt: '2027-01-08T10:15:00.000Z' },
+      { startAt: '2027-01-08T07:15:00.000Z' },
+      { startAt: '2027-01-05T07:15:00.000Z' },
+    ]);
+
+    expect(
+      await screen.findAllByRole('checkbox', { name: /:15/ }),
+    ).toHaveLength(2);
   });
 
   it('offers no comparison for one selected session', async () => {

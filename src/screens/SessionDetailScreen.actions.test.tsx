@@ -20,6 +20,14 @@ describe('Export GPX', () => {
     expect(screen.getByRole('button', { name: 'Exporting…' })).toBeBusy();
   });
 
+  it('is also offered above the map', async () => {
+    const { shareSheet } = await openSessionDetail(recordedSession);
+
+    await pressControl('Share as GPX');
+
+    expect(shareSheet.sharedFiles).toHaveLength(1);
+  });
+
   it('confirms a shared file', async () => {
     await openSessionDetail(recordedSession);
 

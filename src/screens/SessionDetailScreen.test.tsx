@@ -91,7 +91,9 @@ describe('the result', () => {
 
     await pressSessionRow();
 
-    expect(screen.getByText('0:27 behind your best time.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Start to finish in 9:27, 0:27 behind your best.'),
+    ).toBeOnTheScreen();
   });
 
   it('is Partial, with an explanation, without a route time', async () => {
@@ -157,6 +159,16 @@ describe('splits', () => {
     expect(
       screen.getByLabelText('Checkpoint 1, 2:15, 0.50 km, 4:30 /km'),
     ).toBeOnTheScreen();
+  });
+
+  it('say how to get more when the finish is the only one', async () => {
+    const checkpointSplits = [
+      { pointId: route.points[1].id, distanceM: 1112, durationS: 300 },
+    ];
+
+    await openSessionDetail(createRecordedSession(route, { checkpointSplits }));
+
+    expect(screen.getByText(/Edit the route to add some/)).toBeOnTheScreen();
   });
 
   it('beyond the tenth appear on request', async () => {

@@ -1,7 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapCursorDot } from '../components/charts/MapCursorDot';
+import { IconButton } from '../components/common/IconButton';
 import { QueryFallback } from '../components/common/QueryFallback';
 import { MapDetailLayout } from '../components/map/MapDetailLayout';
 import { RouteOverlay } from '../components/map/RouteOverlay';
@@ -9,6 +11,7 @@ import { TrackLine } from '../components/map/TrackLine';
 import { SessionReport } from '../components/sessions/SessionReport';
 import { TrackLegend } from '../components/sessions/TrackLegend';
 import { getPathLine } from '../domain/routes/routePath';
+import { useSessionActions } from '../hooks/useSessionActions';
 import {
   useSessionDetailQuery,
   useTrackAnalysisQuery,
@@ -48,7 +51,9 @@ interface LoadedSessionProps {
 }
 
 function LoadedSession({ detail, onBack }: LoadedSessionProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const actions = useSessionActions(detail.session);
   const [mapCursor] = useState(createMapCursorStore);
   const trackQuery = useTrackAnalysisQuery(detail.session);
   const lines = trackQuery.data?.lines;
@@ -70,12 +75,22 @@ function LoadedSession({ detail, onBack }: LoadedSessionProps): ReactElement {
           <MapCursorDot mapCursor={mapCursor} />
         </>
       }
+      actions={
+        <IconButton
+          isFloating
+          icon={Share}
+          label={t('sessions.actions.share')}
+          isBusy={actions.isExporting}
+          onPress={actions.startExport}
+        />
+      }
       onBack={onBack}
     >
       <SessionReport
         detail={detail}
         trackQuery={trackQuery}
         mapCursor={mapCursor}
+        actions={actions}
       />
     </MapDetailLayout>
   );

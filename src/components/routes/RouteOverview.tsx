@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { countCodePoints } from '../../domain/text/unicodeText';
 import { formatDuration } from '../../domain/units/duration';
 import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
 import type { RouteDetail } from '../../lib/routes/loadRouteDetail';
@@ -14,6 +15,9 @@ import { Button } from '../common/Button';
 import { Statistic, StatisticGrid } from '../common/Statistic';
 import { SendToWatchButton } from './SendToWatchButton';
 import { WatchStatusHint } from './WatchStatusHint';
+
+/** A longer name gets smaller type, which keeps the statistics and buttons in view. */
+const MAX_HEADING_NAME_LENGTH = 30;
 
 interface RouteOverviewProps {
   detail: RouteDetail;
@@ -29,11 +33,12 @@ export function RouteOverview({
   const { t } = useTranslation();
   const { formatDistance } = useQuantityFormatter();
   const bestTimeS = bestSession?.routeDurationS ?? null;
+  const isNameLong = countCodePoints(route.name) > MAX_HEADING_NAME_LENGTH;
 
   return (
     <View style={styles.overview}>
       <View style={styles.titleBlock}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant={isNameLong ? 'cardTitle' : 'heading'}>
           {route.name}
         </AppText>
         {route.tags.length > 0 && (

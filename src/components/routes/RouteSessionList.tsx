@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_COMPARED_SESSION_COUNT } from '../../domain/sessions/sessionSummary';
+import { hasSameDayNeighbor } from '../../domain/sessions/sessionTimes';
 import { useSessionList } from '../../hooks/useSessionList';
 import type { RouteDetail } from '../../lib/routes/loadRouteDetail';
 import {
@@ -51,6 +52,7 @@ export function RouteSessionList({
             session={item}
             isBest={item.id === detail.bestSession?.id}
             isSelected={selectedIds.includes(item.id)}
+            isDateShared={hasSameDayNeighbor(sessions.items, index)}
             isFirst={index === 0}
             isLast={index === sessions.items.length - 1}
             onToggle={toggleSelection}

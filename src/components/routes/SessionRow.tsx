@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { SessionSummary } from '../../domain/sessions/sessionSummary';
+import {
+  getStartTime,
+  isYearImplied,
+} from '../../domain/sessions/sessionTimes';
 import { formatDuration } from '../../domain/units/duration';
-import { countCalendarDays } from '../../domain/units/localTime';
+import type { LocalTime } from '../../domain/units/localTime';
 import { formatLocalTime } from '../../i18n/dateFormats';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
@@ -19,13 +23,12 @@ import { Icon } from '../common/Icon';
 import { PressableSurface } from '../common/PressableSurface';
 import { SessionBadge } from '../sessions/SessionBadge';
 
-/** An older session shows its year in place of its weekday. */
-const MAX_WEEKDAY_AGE_DAYS = 180;
-
 interface SessionRowProps {
   session: SessionSummary;
   isBest: boolean;
   isSelected: boolean;
+  /** Adds the start time to the date. */
+  isDateShared: boolean;
   /** The rows of a virtualized list draw one card together; the outer two draw its ends. */
   isFirst: boolean;
   isLast: boolean;
@@ -38,6 +41,7 @@ export const SessionRow = memo(
     session,
     isBest,
     isSelected,
+    isDateShared,
     isFirst,
     isLast,
     onToggle,
@@ -47,17 +51,8 @@ export const SessionRow = memo(
     const { clock } = useRuntime();
     const { formatDistance, formatHeartRate } = useQuantityFormatter();
     const styles = useThemedStyles(createStyles);
-    const startTime = {
-      timestamp: session.startAt,
-      utcOffsetMinutes: session.utcOffsetMinutes,
-    };
-    const isRecent =
-      countCalendarDays(startTime, getDeviceLocalTime(clock)) <=
-      MAX_WEEKDAY_AGE_DAYS;
-    const date = formatLocalTime(
-      startTime,
-      isRecent ? 'shortWeekday' : 'dayMonthYear',
-    );
+    const { routeDurationS } = session;
+    const date = formatStart(session, getDeviceLocalTime(clock), isDateShared);
     const figures = [
       formatDistance(session.distanceM).text,
       formatHeartRate(session.avgHr).text,
@@ -84,9 +79,14 @@ export const SessionRow = memo(
           <View style={styles.texts}>
             <View style={styles.titleLine}>
               <AppText variant="bodyStrong">{date}</AppText>
-              {isBest && <SessionBadge kind="best" />}
-              {session.routeDurationS === null && (
-                <SessionBadge kind="partial" />
+              {routeDurationS === null && <SessionBadge kind="partial" />}
+              {routeDurationS !== null && isBest && (
+                <SessionBadge
+                  kind="best"
+                  label={t('routes.sessionList.best', {
+                    routeTime: formatDuration(routeDurationS),
+                  })}
+                />
               )}
             </View>
             <AppText variant="caption" color="mutedText">
@@ -102,6 +102,21 @@ export const SessionRow = memo(
     );
   },
 );
+
+function formatStart(
+  session: SessionSummary,
+  currentTime: LocalTime,
+  hasTimeOfDay: boolean,
+): string {
+  const startTime = getStartTime(session);
+  const date = formatLocalTime(
+    startTime,
+    isYearImplied(startTime, currentTime) ? 'shortWeekday' : 'dayMonthYear',
+  );
+  return hasTimeOfDay
+    ? joinDetails(date, formatLocalTime(startTime, 'time'))
+    : date;
+}
 
 function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');

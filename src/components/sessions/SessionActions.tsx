@@ -3,23 +3,20 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Session } from '../../domain/sessions/types';
-import { useSessionActions } from '../../hooks/useSessionActions';
+import type { SessionActionState } from '../../hooks/useSessionActions';
 import { spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
 
 interface SessionActionsProps {
-  session: Session;
+  actions: SessionActionState;
   canSaveAsRoute: boolean;
 }
 
 export function SessionActions({
-  session,
+  actions: { isExporting, startExport, confirmDeletion, openRouteConversion },
   canSaveAsRoute,
 }: SessionActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { isExporting, startExport, confirmDeletion, openRouteConversion } =
-    useSessionActions(session);
   return (
     <View style={styles.actions}>
       <View style={styles.row}>

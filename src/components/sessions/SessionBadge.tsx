@@ -5,16 +5,18 @@ import { Badge } from '../common/Badge';
 
 export type SessionBadgeKind = 'best' | 'partial';
 
-export function SessionBadge({
-  kind,
-}: {
+interface SessionBadgeProps {
   kind: SessionBadgeKind;
-}): ReactElement {
+  /** Replaces the kind's own label. */
+  label?: string;
+}
+
+export function SessionBadge({ kind, label }: SessionBadgeProps): ReactElement {
   const { t } = useTranslation();
-  const label = t(`sessions.badges.${kind}`);
+  const text = label ?? t(`sessions.badges.${kind}`);
   return kind === 'best' ? (
-    <Badge label={label} icon={Trophy} />
+    <Badge label={text} icon={Trophy} />
   ) : (
-    <Badge label={label} tone="warning" />
+    <Badge label={text} tone="warning" />
   );
 }

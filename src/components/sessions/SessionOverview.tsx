@@ -7,10 +7,9 @@ import { useRuntime } from '../../context/RuntimeContext';
 import {
   getEndTime,
   getStartTime,
-  MAX_YEARLESS_SPAN_DAYS,
+  isYearImplied,
 } from '../../domain/sessions/sessionTimes';
 import { formatDuration } from '../../domain/units/duration';
-import { countCalendarDays } from '../../domain/units/localTime';
 import { formatLocalTime } from '../../i18n/dateFormats';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
@@ -80,9 +79,7 @@ function SessionTitle({
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const startTime = getStartTime(session);
-  const isRecent =
-    countCalendarDays(startTime, getDeviceLocalTime(clock)) <=
-    MAX_YEARLESS_SPAN_DAYS;
+  const isRecent = isYearImplied(startTime, getDeviceLocalTime(clock));
   const timeRange = t('sessions.detail.timeRange', {
     startTime: formatLocalTime(startTime, 'time'),
     endTime: formatLocalTime(getEndTime(session), 'time'),
@@ -117,10 +114,14 @@ function describeResult(
   if (bestDurationS === null) {
     return null;
   }
+  const routeTime = formatDuration(routeDurationS);
   if (routeDurationS === bestDurationS) {
-    return t(isBest ? 'sessions.detail.best' : 'sessions.detail.equalToBest');
+    return t(isBest ? 'sessions.detail.best' : 'sessions.detail.equalToBest', {
+      routeTime,
+    });
   }
   return t('sessions.detail.behindBest', {
+    routeTime,
     duration: formatDuration(routeDurationS - bestDurationS),
   });
 }

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SessionActionState } from '../../hooks/useSessionActions';
 import type { SessionDetail } from '../../lib/sessions/loadSessionDetail';
 import type { TrackAnalysis } from '../../lib/sessions/loadTrackAnalysis';
 import type { MapCursorStore } from '../../stores/mapCursorStore';
@@ -17,12 +18,14 @@ interface SessionReportProps {
   detail: SessionDetail;
   trackQuery: UseQueryResult<TrackAnalysis>;
   mapCursor: MapCursorStore;
+  actions: SessionActionState;
 }
 
 export function SessionReport({
   detail,
   trackQuery,
   mapCursor,
+  actions,
 }: SessionReportProps): ReactElement {
   const { t } = useTranslation();
   const { session, route, splits } = detail;
@@ -53,7 +56,7 @@ export function SessionReport({
       )}
       {splits.length > 0 && <SplitsCard splits={splits} />}
       <SessionFactsCard session={session} route={route} />
-      <SessionActions session={session} canSaveAsRoute={hasTrack} />
+      <SessionActions actions={actions} canSaveAsRoute={hasTrack} />
     </ReviewScrollView>
   );
 }

@@ -19,8 +19,13 @@ export function SplitsCard({
   splits: LocatedSplit[];
 }): ReactElement {
   const { t } = useTranslation();
+  const hasOnlyFinish = splits[0].end.role.type === 'finish';
   return (
-    <TitledCard icon={Timer} title={t('sessions.splits.title')}>
+    <TitledCard
+      icon={Timer}
+      title={t('sessions.splits.title')}
+      note={hasOnlyFinish ? t('sessions.splits.onlyFinish') : undefined}
+    >
       <ExpandableSplitList
         rows={splits}
         renderRow={split => (

@@ -69,6 +69,7 @@ export const routes = {
   sessionList: {
     title: 'Sessions',
     compareHint: 'Select 2 to 4 to compare',
+    best: 'Best {{routeTime}}',
     selectSession: 'Compare {{date}}',
     compare: 'Compare {{count}} sessions',
     selectionFull: 'You can compare up to 4 sessions',

@@ -14,9 +14,10 @@ export const sessions = {
   },
   detail: {
     timeRange: '{{startTime}} – {{endTime}}',
-    best: 'Your fastest time on this route.',
-    behindBest: '{{duration}} behind your best time.',
-    equalToBest: 'Level with your best time.',
+    best: 'Start to finish in {{routeTime}}, your fastest.',
+    behindBest:
+      'Start to finish in {{routeTime}}, {{duration}} behind your best.',
+    equalToBest: 'Start to finish in {{routeTime}}, level with your best.',
     partial:
       'This session didn’t cover the route from start to finish, so it has no route time.',
     routeChanged: 'Route changed since this session',
@@ -34,6 +35,7 @@ export const sessions = {
   },
   actions: {
     export: 'Export GPX',
+    share: 'Share as GPX',
     exporting: 'Exporting…',
     exported: 'GPX exported',
     saveAsRoute: 'Save as route',
@@ -70,6 +72,8 @@ export const sessions = {
   },
   splits: {
     title: 'Splits',
+    onlyFinish:
+      'You get a split at each checkpoint you reach. Edit the route to add some.',
     showMore_one: 'Show {{count}} more split',
     showMore_other: 'Show {{count}} more splits',
   },
