@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { measureElement } from './support/DeviceScreen';
 import { openPreview } from './support/openPreview';
 import { getPointRows, holdPointRow } from './support/pointList';
 
@@ -125,4 +126,23 @@ test('the point list opens at the point that was edited last', async ({
   await expect(
     getPointRows(phone).filter({ hasText: 'Water' }),
   ).toBeInViewport();
+});
+
+test('a sheet that is closed during a drag leaves the screen', async ({
+  page,
+}) => {
+  const { phone } = await openPreview(page, { data: 'empty' });
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await phone.pressControl('New route');
+  await phone.pressControl('Map layers');
+  const title = phone.getControl('Map layers', 'heading');
+  await title.hover();
+  const { x, y, width } = await measureElement(title);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + 50, { steps: 5 });
+
+  await page.keyboard.press('Escape');
+  await page.mouse.up();
+
+  await expect(title).toBeHidden();
 });

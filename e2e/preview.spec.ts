@@ -66,6 +66,25 @@ test('Escape collapses the map before it leaves the screen', async ({
   await expect(phone.getControl('Routes', 'heading')).toBeVisible();
 });
 
+test('Escape leaves the editor', async ({ page }) => {
+  const { phone } = await openPreview(page, { data: 'empty' });
+  await phone.pressControl('New route');
+
+  await phone.pressSystemBack();
+
+  await expect(phone.getText('No routes yet')).toBeVisible();
+});
+
+test('the whole phone is in view in a laptop-sized window', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+
+  const { phone } = await openPreview(page, { data: 'empty' });
+
+  await expect(phone.root).toBeInViewport({ ratio: 1 });
+});
+
 test('a right swipe on the watch goes back', async ({ page }) => {
   const { watch } = await openPreview(page);
   await watch.pressControl(/Conservatory Loop/);

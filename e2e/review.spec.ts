@@ -39,6 +39,31 @@ test('shows the value under a horizontal drag along a chart', async ({
   await expect(phone.getText(HEART_RATE_TOOLTIP)).toBeVisible();
 });
 
+test('hides the figures that the tooltip would cover', async ({ page }) => {
+  const { phone } = await openPreview(page);
+  await phone.pressControl(/Conservatory Loop/);
+  await openSession(phone, 0);
+
+  await dragAlongChart(phone.getControl(HEART_RATE_CHART, 'slider'));
+
+  await expect
+    .poll(() =>
+      phone
+        .getText('Maximum')
+        .evaluate(label => label.checkVisibility({ opacityProperty: true })),
+    )
+    .toBe(false);
+});
+
+test('writes the time of day as en-GB does', async ({ page }) => {
+  const { phone } = await openPreview(page);
+  await phone.pressControl(/Conservatory Loop/);
+
+  await openSession(phone, 0);
+
+  await expect(phone.root.getByLabel('Start 07:12')).toBeVisible();
+});
+
 test('shows the value under a touch that is held on a chart', async ({
   page,
 }) => {

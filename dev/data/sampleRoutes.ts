@@ -46,8 +46,8 @@ export const CONSERVATORY_LOOP: RouteTemplate = {
     { lat: 37.76952, lng: -122.45595 },
     { lat: 37.77033, lng: -122.45554 },
     {
-      lat: 37.7695,
-      lng: -122.4585,
+      lat: 37.7692,
+      lng: -122.4587,
       kind: 'marker',
       emoji: '💧',
       label: 'Water',

@@ -38,6 +38,10 @@ export function PhoneControls({
         name="location"
       />
       <StorageSwitch label="Phone storage full" storage={phone.storage} />
+      <Switch
+        label="Phone data locked"
+        onChange={isOn => (phone.isDatabaseLocked = isOn)}
+      />
     </ControlCard>
   );
 }
@@ -88,7 +92,7 @@ export function WatchControls({
         onChange={isOn => (workoutService.hasBatterySaver = isOn)}
       />
       <Switch
-        label="Database locked"
+        label="Watch data locked"
         onChange={isOn => (watch.isDatabaseLocked = isOn)}
       />
       <button

@@ -60,6 +60,10 @@ export function PreviewPage({
         </WatchFrame>
         <p className="hint">Scroll for more pages. Swipe right to go back.</p>
         <HapticsList watch={watch} />
+        <p className="hint">
+          Esc is the back button. The map covers part of San Francisco. Map data
+          © OpenStreetMap contributors (ODbL).
+        </p>
       </div>
       <section aria-label="Controls" className="column">
         <header>
@@ -84,9 +88,6 @@ export function PreviewPage({
           onRestart={() => void restartWatch()}
         />
         <DataControls />
-        <p>
-          Esc is the back button. Map data © OpenStreetMap contributors (ODbL).
-        </p>
       </section>
     </main>
   );

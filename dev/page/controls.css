@@ -26,7 +26,8 @@
   border-radius: 16px;
   background: var(--surface);
 
-  > :not(.switch) {
+  > :not(.switch),
+  > :last-child {
     grid-column: 1 / -1;
   }
 

@@ -39,7 +39,8 @@ main {
   display: flex;
   flex-wrap: wrap;
   gap: 32px 40px;
-  align-items: center;
+  align-content: center;
+  align-items: start;
   justify-content: center;
   box-sizing: border-box;
   min-height: 100dvh;
@@ -86,6 +87,11 @@ main {
   }
 }
 
+/* In a laptop's window the phone is shorter, so that all of it stays in view. */
+.phone {
+  max-height: max(640px, 100dvh - 56px);
+}
+
 .phone-camera {
   position: absolute;
   left: 50%;
@@ -124,6 +130,7 @@ main {
   .phone {
     width: 100%;
     height: 100dvh;
+    max-height: none;
     box-shadow: none;
   }
 }

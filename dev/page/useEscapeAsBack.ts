@@ -26,7 +26,7 @@ export function useEscapeAsBack({ phone, watch }: Devices): void {
 
 /** React Navigation listens to the system back action only on Android. */
 function pressOnScreenBackButton(): void {
-  const labels: unknown[] = [i18n.t('common.back'), i18n.t('common.close')];
+  const labels: unknown[] = [i18n.t('common.back'), i18n.t('editor.close')];
   [...document.querySelectorAll<HTMLElement>('.phone button')]
     .find(
       button => labels.includes(button.ariaLabel) && button.checkVisibility(),

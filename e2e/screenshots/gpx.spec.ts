@@ -14,6 +14,7 @@ import {
   createGpxPoint,
   createGpxTrack,
 } from '../../test/factories/gpx';
+import { createTextFile } from '../support/createTextFile';
 import { defineScreenshots } from '../support/defineScreenshots';
 
 const LEG_FRACTIONS = [0.2, 0.4, 0.6, 0.8, 1];
@@ -30,10 +31,6 @@ function createDenseTrack({ name, points, loop }: RouteTemplate) {
       ),
     );
   return createGpxTrack([[corners[0], ...positions]], name);
-}
-
-function createFile(name: string, text: string) {
-  return { name, mimeType: 'application/gpx+xml', buffer: Buffer.from(text) };
 }
 
 const RACE_GPX = createGpx(
@@ -82,7 +79,7 @@ defineScreenshots(
 
     await phone.pickFile(
       'Choose a file',
-      createFile('conservatory-loop.gpx', RACE_GPX),
+      createTextFile('conservatory-loop.gpx', RACE_GPX),
     );
     await expect(phone.getControl('Save route')).toBeVisible();
     await captureScreen('import-preview');
@@ -94,7 +91,7 @@ defineScreenshots(
     ].map(createDenseTrack);
     await phone.pickFile(
       'Change',
-      createFile('club-runs.gpx', createGpx(tracks.join(''))),
+      createTextFile('club-runs.gpx', createGpx(tracks.join(''))),
     );
     await phone.pressControl(/Buena Vista/, 'radio');
     await captureScreen('import-lines');
@@ -104,7 +101,7 @@ defineScreenshots(
 
     await phone.pickFile(
       'Change',
-      createFile('download.gpx', RACE_GPX.slice(0, 900)),
+      createTextFile('download.gpx', RACE_GPX.slice(0, 900)),
     );
     await expect(phone.getText('This file is incomplete')).toBeVisible();
     await captureScreen('import-refused');
@@ -120,7 +117,7 @@ defineScreenshots(
     await page.clock.pauseAt(Date.now() + 60_000);
     await phone.pickFile(
       'Choose a file',
-      createFile('high-route.gpx', TOUR_GPX),
+      createTextFile('high-route.gpx', TOUR_GPX),
     );
     await expect(
       phone.getControl('Reading the file', 'progressbar'),
@@ -136,7 +133,7 @@ defineScreenshots(
     await phone.pressControl('Import GPX');
     await phone.pickFile(
       'Choose a file',
-      createFile(`${TOUR_NAME}.gpx`, TOUR_GPX),
+      createTextFile(`${TOUR_NAME}.gpx`, TOUR_GPX),
     );
     await expect(phone.getControl(/Save \d+ routes/)).toBeVisible();
     await captureScreen('import-split');

@@ -3,9 +3,13 @@ import { defineScreenshots } from '../support/defineScreenshots';
 defineScreenshots(
   'routes empty',
   { data: 'empty' },
-  async ({ phone, captureScreen }) => {
+  async ({ phone, panel, captureScreen }) => {
     await phone.getText('No routes yet').waitFor();
     await captureScreen('routes-empty');
+    await panel.setSwitch('Phone data locked', true);
+    await panel.pressButton('Restart phone');
+    await phone.getControl('Try again').waitFor();
+    await captureScreen('open-failed');
   },
 );
 

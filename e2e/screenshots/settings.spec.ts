@@ -1,3 +1,4 @@
+import { createTextFile } from '../support/createTextFile';
 import { defineScreenshots } from '../support/defineScreenshots';
 
 defineScreenshots('settings', {}, async ({ phone, panel, captureScreen }) => {
@@ -18,11 +19,7 @@ defineScreenshots('settings', {}, async ({ phone, panel, captureScreen }) => {
 
 defineScreenshots('backup', {}, async ({ phone, captureScreen }) => {
   const chooseBackup = (text: string) =>
-    phone.pickFile('Choose a backup', {
-      name: 'backup.jsonl',
-      mimeType: 'text/plain',
-      buffer: Buffer.from(text),
-    });
+    phone.pickFile('Choose a backup', createTextFile('backup.jsonl', text));
 
   await phone.pressControl('Settings');
   await phone.pressControl('Back up and restore');

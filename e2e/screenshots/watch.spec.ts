@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { defineScreenshots } from '../support/defineScreenshots';
 import type { Preview } from '../support/openPreview';
+import { startSession } from '../support/watchActions';
 
 const PAGE_NUMBERS = { map: 1, statistics: 2, upcoming: 3, controls: 4 };
 const STEP_DURATION_S = 7;
@@ -39,12 +40,6 @@ async function advanceUntilText(
   }).toPass({ intervals: [0], timeout: ADVANCE_TIMEOUT_MS });
 }
 
-async function startRoute({ watch }: Preview, name: RegExp) {
-  await watch.pressControl(name);
-  await watch.pressControl('Start');
-  await watch.getText('Finding your position').waitFor();
-}
-
 defineScreenshots(
   'watch empty',
   { device: 'watch', data: 'empty' },
@@ -54,7 +49,7 @@ defineScreenshots(
     await panel.pressButton('Newer phone app');
     await watch.getText('Update Waylark').waitFor();
     await captureScreen('update-required');
-    await panel.setSwitch('Database locked', true);
+    await panel.setSwitch('Watch data locked', true);
     await panel.pressButton('Restart watch');
     await watch.getControl('Try again').waitFor();
     await captureScreen('open-failed');
@@ -99,7 +94,7 @@ defineScreenshots(
 defineScreenshots('watch session', { device: 'watch' }, async scenario => {
   const { watch, panel, captureScreen } = scenario;
   await panel.setSwitch('Link', false);
-  await startRoute(scenario, /Conservatory Loop/);
+  await startSession(watch, /Conservatory Loop/);
   await advanceUntilText(scenario, TURN_CAPTION);
   await captureScreen('navigate-turn');
   await panel.advanceTime(300);
@@ -137,8 +132,8 @@ defineScreenshots('watch session', { device: 'watch' }, async scenario => {
 });
 
 defineScreenshots('watch prompts', { device: 'watch' }, async scenario => {
-  const { panel, haptics, captureScreen } = scenario;
-  await startRoute(scenario, /Buena Vista Climb/);
+  const { watch, panel, haptics, captureScreen } = scenario;
+  await startSession(watch, /Buena Vista Climb/);
   while ((await haptics.filter({ hasText: /marker/i }).count()) === 0) {
     await panel.advanceTime(STEP_DURATION_S);
   }
@@ -153,7 +148,7 @@ defineScreenshots('watch prompts', { device: 'watch' }, async scenario => {
 
 defineScreenshots('watch warnings', { device: 'watch' }, async scenario => {
   const { watch, panel, captureScreen } = scenario;
-  await startRoute(scenario, /Conservatory Loop/);
+  await startSession(watch, /Conservatory Loop/);
   await panel.setSwitch('GPS signal', false);
   await panel.chooseOption('Leave');
   await panel.advanceTime(30);
@@ -220,7 +215,7 @@ defineScreenshots('watch large text', { device: 'watch' }, async scenario => {
   await captureScreen('large-text-location-denied');
   await watch.pressSystemBack();
   await panel.setSwitch('Watch location', true);
-  await startRoute(scenario, /Conservatory Loop/);
+  await startSession(watch, /Conservatory Loop/);
   await advanceUntilText(scenario, TURN_CAPTION);
   await captureScreen('large-text-turn');
   await advanceUntilText(scenario, 'Waypoint');

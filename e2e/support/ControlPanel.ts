@@ -5,13 +5,14 @@ type SwitchName =
   | 'Network'
   | 'Phone location'
   | 'Phone storage full'
+  | 'Phone data locked'
   | 'GPS signal'
   | 'Watch location'
   | 'Heart rate'
   | 'Notifications'
   | 'Always-on display'
   | 'Battery Saver'
-  | 'Database locked'
+  | 'Watch data locked'
   | 'Watch storage full';
 type SpeedName = 'Frozen' | '1×' | '10×' | '60×';
 type MovementName = 'Follow' | 'Leave' | 'Reverse' | 'Stand';
