@@ -58,12 +58,26 @@ export function rewindAttempt(
   };
 }
 
-/** A path that ends near its start cannot be finished with under half its length recorded. */
+/** The distance recorded since the join. GPS drift inflates it, so the path ahead of the join caps it. */
+export function computeCoveredDistanceM(
+  { lengthM }: GuidancePlan,
+  { join, timing }: Attempt,
+  fix: GuidanceFix,
+): number {
+  return Math.min(
+    fix.recordedDistanceM - join.recordedDistanceM,
+    lengthM - timing.lowestDistanceM,
+  );
+}
+
+/** A path that ends near its start cannot be finished with under half its length covered. */
 export function isTooShortToFinish(
   plan: GuidancePlan,
-  { join }: Attempt,
+  attempt: Attempt,
   fix: GuidanceFix,
 ): boolean {
-  const recordedDistanceM = fix.recordedDistanceM - join.recordedDistanceM;
-  return plan.endsNearStart && recordedDistanceM < plan.lengthM / 2;
+  return (
+    plan.endsNearStart &&
+    computeCoveredDistanceM(plan, attempt, fix) < plan.lengthM / 2
+  );
 }

@@ -30,7 +30,7 @@ export function advanceDeviation(
     return null;
   }
   const durationS =
-    deviation === null || stepDurationS >= FIX_TIMEOUT_S
+    deviation === null || stepDurationS > FIX_TIMEOUT_S
       ? 0
       : deviation.durationS + stepDurationS;
   return { durationS, isOffRoute: durationS >= OFF_ROUTE_DELAY_S };

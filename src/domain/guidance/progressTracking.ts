@@ -1,5 +1,9 @@
+import { findAlternativeLegs } from './alternativeLegs';
+import { advanceBacktrack, type Backtrack } from './backtrack';
 import type { Movement } from './movement';
+import type { PathProjection } from './pathProjection';
 import {
+  findNearestLeg,
   findRejoinCandidate,
   isCourseFitting,
   type RejoinCandidate,
@@ -8,6 +12,7 @@ import {
   MAX_PROGRESS_JUMP_M,
   ON_ROUTE_DISTANCE_M,
   REACH_RADIUS_M,
+  REVERSAL_DISTANCE_M,
   START_ZONE_LENGTH_M,
 } from './thresholds';
 import type { GuidancePlan } from './types';
@@ -22,12 +27,8 @@ const PARALLEL_ALIGNMENT = 0.9;
 /** The path is not first joined in its last meters, where it would finish at once. */
 const END_ZONE_LENGTH_M = 50;
 
-/** Progress must change by this much before it counts as a change of direction. */
-const REVERSAL_DISTANCE_M = 15;
-
-/** Backward distances. They are as long as "within 100 m" allows, to tolerate a few steps back. */
-const LEG_CHANGE_DISTANCE_M = 70;
-const WRONG_WAY_DISTANCE_M = 80;
+/** As long as a warning "within 100 m" allows, to tolerate a few steps back. */
+const TURN_BACK_DISTANCE_M = 75;
 
 export interface ProgressTracking {
   /** `unmatched`: the path was joined, but the latest fix is outside the matching window. */
@@ -36,8 +37,7 @@ export interface ProgressTracking {
   /** `recordedDistanceM` of the latest matched fix. */
   matchRecordedDistanceM: number;
   isWrongWay: boolean;
-  /** The highest progress since the direction last changed, or the lowest while `isWrongWay`. */
-  extremeDistanceM: number;
+  backtrack: Backtrack | null;
   candidate: RejoinCandidate | null;
 }
 
@@ -46,31 +46,40 @@ export const INITIAL_PROGRESS_TRACKING: ProgressTracking = {
   progressDistanceM: 0,
   matchRecordedDistanceM: 0,
   isWrongWay: false,
-  extremeDistanceM: 0,
+  backtrack: null,
   candidate: null,
 };
 
 export function startTracking(
   progressDistanceM: number,
   { fix }: Movement,
-  isWrongWay = false,
 ): ProgressTracking {
   return {
     status: 'matched',
     progressDistanceM,
     matchRecordedDistanceM: fix.recordedDistanceM,
-    isWrongWay,
-    extremeDistanceM: progressDistanceM,
+    isWrongWay: false,
+    backtrack: null,
     candidate: null,
   };
 }
 
-export function isMovingBackward(tracking: ProgressTracking): boolean {
-  return (
-    tracking.isWrongWay ||
-    tracking.extremeDistanceM - tracking.progressDistanceM >=
-      REVERSAL_DISTANCE_M
-  );
+/** The backtrack's distance is capped, so that `REVERSAL_DISTANCE_M` forward always shows. */
+function trackWrongWay(
+  pathDistanceM: number,
+  backwardDistanceM: number,
+  movement: Movement,
+): ProgressTracking {
+  const distanceM = Math.min(backwardDistanceM, TURN_BACK_DISTANCE_M);
+  return {
+    ...startTracking(pathDistanceM, movement),
+    isWrongWay: true,
+    backtrack: { pathDistanceM, distanceM, isLikely: true },
+  };
+}
+
+export function isMovingBackward({ backtrack }: ProgressTracking): boolean {
+  return backtrack !== null && backtrack.isLikely;
 }
 
 function isNearCheckpoint(plan: GuidancePlan, pathDistanceM: number): boolean {
@@ -126,85 +135,69 @@ function trackWithoutMatch(
     candidate !== null &&
     isJoinConfirmed(plan, tracking, candidate, movement)
   ) {
-    const isWrongWay = candidate.followedDistanceM <= -CONFIRMATION_DISTANCE_M;
-    return startTracking(candidate.pathDistanceM, movement, isWrongWay);
+    return candidate.followedDistanceM <= -CONFIRMATION_DISTANCE_M
+      ? trackWrongWay(candidate.pathDistanceM, TURN_BACK_DISTANCE_M, movement)
+      : startTracking(candidate.pathDistanceM, movement);
   }
   const status = tracking.status === 'notJoined' ? 'notJoined' : 'unmatched';
   return { ...tracking, status, candidate };
 }
 
-/** Moves to a leg that runs in the athlete's direction, or else detects the wrong way. */
-function trackBackwardMovement(
-  plan: GuidancePlan,
-  tracking: ProgressTracking,
-  movement: Movement,
-): ProgressTracking {
-  const { progressDistanceM, extremeDistanceM, isWrongWay } = tracking;
-  const backwardDistanceM = extremeDistanceM - progressDistanceM;
-  const candidate = findRejoinCandidate(
-    plan,
-    extremeDistanceM,
-    tracking.candidate,
-    movement,
-  );
-  // Moving backward within the start zone is a walk to the start, not an early return.
-  const hasTurnedBack =
-    extremeDistanceM >= START_ZONE_LENGTH_M &&
-    (isWrongWay || backwardDistanceM >= LEG_CHANGE_DISTANCE_M);
-  if (
-    hasTurnedBack &&
-    candidate !== null &&
-    candidate.followedDistanceM >= CONFIRMATION_DISTANCE_M
-  ) {
-    return startTracking(candidate.pathDistanceM, movement);
-  }
-  const hasLegInCourse =
-    candidate !== null &&
-    (candidate.followedDistanceM > 0 ||
-      candidate.courseAlignment >= PARALLEL_ALIGNMENT);
-  return backwardDistanceM >= WRONG_WAY_DISTANCE_M && !hasLegInCourse
-    ? startTracking(progressDistanceM, movement, true)
-    : { ...tracking, candidate };
+function hasTurnedBack(
+  { distanceM, isLikely }: Backtrack,
+  wasWrongWay: boolean,
+): boolean {
+  return wasWrongWay
+    ? distanceM > TURN_BACK_DISTANCE_M - REVERSAL_DISTANCE_M
+    : isLikely && distanceM >= TURN_BACK_DISTANCE_M;
 }
 
+/** An athlete who has turned back moves to a leg that runs their way, or else goes the wrong way. */
 function trackMatch(
   plan: GuidancePlan,
   previous: ProgressTracking,
-  progressDistanceM: number,
+  match: PathProjection,
   movement: Movement,
+  plausibleProgressM: number,
 ): ProgressTracking {
-  const { isWrongWay, extremeDistanceM } = previous;
-  if (
-    isWrongWay &&
-    progressDistanceM - extremeDistanceM >= REVERSAL_DISTANCE_M
-  ) {
-    return startTracking(progressDistanceM, movement);
+  const tracking = startTracking(match.pathDistanceM, movement);
+  const backtrack = advanceBacktrack(
+    plan,
+    previous.backtrack,
+    previous.progressDistanceM,
+    match,
+    movement,
+  );
+  if (backtrack === null) {
+    return tracking;
   }
-  const tracking: ProgressTracking = {
-    status: 'matched',
-    progressDistanceM,
-    matchRecordedDistanceM: movement.fix.recordedDistanceM,
-    isWrongWay,
-    extremeDistanceM: isWrongWay
-      ? Math.min(extremeDistanceM, progressDistanceM)
-      : Math.max(extremeDistanceM, progressDistanceM),
-    candidate: isMovingBackward(previous) ? previous.candidate : null,
-  };
-  return isMovingBackward(tracking)
-    ? trackBackwardMovement(plan, tracking, movement)
-    : tracking;
+  if (!hasTurnedBack(backtrack, previous.isWrongWay)) {
+    return previous.isWrongWay ? tracking : { ...tracking, backtrack };
+  }
+  const { pathDistanceM, distanceM } = backtrack;
+  const legs = findAlternativeLegs(plan, pathDistanceM, movement);
+  const leg = findNearestLeg(legs, plausibleProgressM);
+  if (leg === null) {
+    return trackWrongWay(pathDistanceM, distanceM, movement);
+  }
+  // Turning back within the start zone is a walk to the start, not an early return.
+  return pathDistanceM + distanceM < START_ZONE_LENGTH_M
+    ? { ...tracking, backtrack }
+    : startTracking(leg.pathDistanceM, movement);
 }
 
+/** `plausibleProgressM` selects among several legs, so that turning back undoes a wrong jump. */
 export function advanceTracking(
   plan: GuidancePlan,
   tracking: ProgressTracking,
   movement: Movement,
   isOffRoute: boolean,
+  plausibleProgressM: number,
 ): ProgressTracking {
   const match = findWindowMatch(plan, tracking.progressDistanceM, movement);
   const isJoining = isOffRoute || tracking.status === 'notJoined';
   return match === null ||
     (isJoining && match.crossTrackDistanceM > ON_ROUTE_DISTANCE_M)
     ? trackWithoutMatch(plan, tracking, movement)
-    : trackMatch(plan, tracking, match.pathDistanceM, movement);
+    : trackMatch(plan, tracking, match, movement, plausibleProgressM);
 }

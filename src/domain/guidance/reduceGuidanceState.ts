@@ -21,7 +21,11 @@ import {
 } from './progressTracking';
 import { announcePrompts } from './prompts';
 import { reachPoints } from './reachedPoints';
-import { advanceTiming, createProgressSample } from './routeTiming';
+import {
+  advanceTiming,
+  computePlausibleProgressM,
+  createProgressSample,
+} from './routeTiming';
 import { hasArrivedAtStart } from './startArrival';
 import {
   MAX_PROGRESS_JUMP_M,
@@ -71,13 +75,17 @@ function moveAttempt(
   if (previous.attempt === null) {
     return startAttempt(sample);
   }
-  const attempt = {
-    ...previous.attempt,
-    timing: advanceTiming(plan, previous.attempt.timing, sample),
-  };
   const hasJumpedBack =
     previous.tracking.progressDistanceM - progressDistanceM >
     MAX_PROGRESS_JUMP_M;
+  // A jump back corrects an earlier jump, so only what remains of that one counts as a skip.
+  const timing = hasJumpedBack
+    ? { ...previous.attempt.timing, hasSkipped: false }
+    : previous.attempt.timing;
+  const attempt = {
+    ...previous.attempt,
+    timing: advanceTiming(plan, timing, sample),
+  };
   return isWrongWay || hasJumpedBack
     ? rewindAttempt(plan, attempt, progressDistanceM)
     : attempt;
@@ -137,11 +145,19 @@ function guideAlongPath(
   state: GuidanceState,
   movement: Movement,
 ): GuidanceStep {
+  const plausibleProgressM = state.attempt
+    ? computePlausibleProgressM(
+        state.attempt.timing,
+        state.tracking.progressDistanceM,
+        movement.fix,
+      )
+    : 0;
   const tracking = advanceTracking(
     plan,
     state.tracking,
     movement,
     isOffRoute(state),
+    plausibleProgressM,
   );
   if (tracking.status !== 'matched') {
     const deviation = advanceDeviation(

@@ -25,6 +25,21 @@ export function isCourseFitting(courseAlignment: number): boolean {
   return courseAlignment > OPPOSING_ALIGNMENT;
 }
 
+/** Returns the one of `projections` that is nearest along the path, preferably ahead. */
+export function findNearestLeg(
+  projections: readonly PathProjection[],
+  progressDistanceM: number,
+): PathProjection | null {
+  return findBestProjection(
+    projections,
+    ({ pathDistanceM, crossTrackDistanceM }) => {
+      const jumpDistanceM = pathDistanceM - progressDistanceM;
+      const weight = jumpDistanceM < 0 ? BEHIND_WEIGHT : AHEAD_WEIGHT;
+      return crossTrackDistanceM + weight * Math.abs(jumpDistanceM);
+    },
+  );
+}
+
 /** Searches the whole path, preferring the nearest match ahead with a fitting course. */
 export function findRejoinCandidate(
   plan: GuidancePlan,
@@ -40,13 +55,9 @@ export function findRejoinCandidate(
   const fittingProjections = projections.filter(projection =>
     isCourseFitting(computeCourseAlignment(movement, projection)),
   );
-  const match = findBestProjection(
+  const match = findNearestLeg(
     fittingProjections.length > 0 ? fittingProjections : projections,
-    ({ pathDistanceM, crossTrackDistanceM }) => {
-      const jumpDistanceM = pathDistanceM - progressDistanceM;
-      const weight = jumpDistanceM < 0 ? BEHIND_WEIGHT : AHEAD_WEIGHT;
-      return crossTrackDistanceM + weight * Math.abs(jumpDistanceM);
-    },
+    progressDistanceM,
   );
   if (match === null) {
     return null;

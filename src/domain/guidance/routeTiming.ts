@@ -66,6 +66,17 @@ function isPathSkipped(from: ProgressSample, to: ProgressSample): boolean {
   return jumpDistanceM > recordedDistanceM + MAX_PROGRESS_JUMP_M;
 }
 
+/** Clamps `progressDistanceM` to what the athlete can have without skipping or repeating a part. */
+export function computePlausibleProgressM(
+  { furthest }: RouteTiming,
+  progressDistanceM: number,
+  fix: GuidanceFix,
+): number {
+  const aheadM = progressDistanceM - furthest.progressDistanceM;
+  const recordedM = fix.recordedDistanceM - furthest.recordedDistanceM;
+  return furthest.progressDistanceM + Math.max(0, Math.min(aheadM, recordedM));
+}
+
 function isWaitingAtStart(
   { lowestDistanceM, departure, splitDistanceM }: RouteTiming,
   { progressDistanceM, movingTimeS }: ProgressSample,

@@ -1,5 +1,9 @@
 import { computeDistanceM } from '../geometry/distance';
-import { isTooShortToFinish, type Attempt } from './attempt';
+import {
+  computeCoveredDistanceM,
+  isTooShortToFinish,
+  type Attempt,
+} from './attempt';
 import type { Movement } from './movement';
 import { findReachedPointIndexes } from './reachedPoints';
 import {
@@ -31,18 +35,17 @@ function hasReachedEndTooSoon(
   progressDistanceM: number,
   movement: Movement,
 ): boolean {
-  const { join, nextPointIndex } = attempt;
   const { fix } = movement;
-  const recordedDistanceM = fix.recordedDistanceM - join.recordedDistanceM;
+  const coveredDistanceM = computeCoveredDistanceM(plan, attempt, fix);
   // The end of a very short path is within reach from its start, which must not restart it.
   const hasOmittedPart =
-    progressDistanceM > recordedDistanceM + MAX_PROGRESS_JUMP_M;
+    progressDistanceM > coveredDistanceM + MAX_PROGRESS_JUMP_M;
   return (
     hasOmittedPart &&
     isTooShortToFinish(plan, attempt, fix) &&
     findReachedPointIndexes(
       plan,
-      nextPointIndex,
+      attempt.nextPointIndex,
       progressDistanceM,
       movement,
     ).includes(plan.path.length - 1)

@@ -10,6 +10,9 @@ export const ON_ROUTE_DISTANCE_M = 30;
 /** Turns and markers are announced this far before them. */
 export const PROMPT_DISTANCE_M = 50;
 
+/** Movement along the path must reverse by this much to count as a change of direction. */
+export const REVERSAL_DISTANCE_M = 15;
+
 /** This long without an accepted fix counts as weak GPS. */
 export const FIX_TIMEOUT_S = 10;
 

@@ -28,6 +28,20 @@ export function getMatchingWindow(
   };
 }
 
+/** `direction` is 1 for an athlete who follows the path, and -1 for one who moves against it. */
+function createMatchCost(
+  expectedDistanceM: number,
+  direction: 1 | -1,
+  movement: Movement,
+): (projection: PathProjection) => number {
+  return projection =>
+    projection.crossTrackDistanceM +
+    PROGRESS_ERROR_WEIGHT *
+      Math.abs(projection.pathDistanceM - expectedDistanceM) +
+    COURSE_ERROR_WEIGHT_M *
+      (1 - direction * computeCourseAlignment(movement, projection));
+}
+
 /** Matches the fix to the part of the path around `progressDistanceM`. */
 export function findWindowMatch(
   plan: GuidancePlan,
@@ -35,11 +49,7 @@ export function findWindowMatch(
   movement: Movement,
 ): PathProjection | null {
   const expectedDistanceM = progressDistanceM + movement.stepDistanceM;
-  const computeCost = (projection: PathProjection): number =>
-    projection.crossTrackDistanceM +
-    PROGRESS_ERROR_WEIGHT *
-      Math.abs(projection.pathDistanceM - expectedDistanceM) +
-    COURSE_ERROR_WEIGHT_M * (1 - computeCourseAlignment(movement, projection));
+  const computeCost = createMatchCost(expectedDistanceM, 1, movement);
   const findMatch = (limits: ProjectionLimits): PathProjection | null =>
     findBestProjection(
       projectOnPath(plan.path, movement.fix, limits),
@@ -54,4 +64,18 @@ export function findWindowMatch(
   return innerMatch !== null && computeCost(innerMatch) < MIN_OUTER_COST
     ? innerMatch
     : findMatch(getMatchingWindow(progressDistanceM, movement));
+}
+
+/** Matches the fix as a step from `pathDistanceM` against the path's direction. */
+export function findBackwardMatch(
+  plan: GuidancePlan,
+  pathDistanceM: number,
+  movement: Movement,
+): PathProjection | null {
+  const expectedDistanceM = pathDistanceM - movement.stepDistanceM;
+  const window = getMatchingWindow(expectedDistanceM, movement);
+  return findBestProjection(
+    projectOnPath(plan.path, movement.fix, window),
+    createMatchCost(expectedDistanceM, -1, movement),
+  );
 }
