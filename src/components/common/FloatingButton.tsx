@@ -7,28 +7,16 @@ import type { Theme } from '../../styles/theme';
 import { useThemedStyles } from '../../styles/useThemedStyles';
 import { Button } from './Button';
 
-interface FloatingButtonProps extends Omit<
-  ComponentProps<typeof Button>,
-  'style'
-> {
-  isFullWidth?: boolean;
-}
+type FloatingButtonProps = Omit<ComponentProps<typeof Button>, 'style'>;
 
 /** A button above the end of a list. The list adds `FLOATING_BUTTON_CLEARANCE` to scroll clear of it. */
-export function FloatingButton({
-  isFullWidth = false,
-  ...buttonProps
-}: FloatingButtonProps): ReactElement {
+export function FloatingButton(buttonProps: FloatingButtonProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
     <Button
       {...buttonProps}
-      style={[
-        styles.button,
-        isFullWidth && styles.fullWidth,
-        { bottom: insets.bottom + SCREEN_MARGIN },
-      ]}
+      style={[styles.button, { bottom: insets.bottom + SCREEN_MARGIN }]}
     />
   );
 }
@@ -36,5 +24,4 @@ export function FloatingButton({
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     button: { ...getShadow(theme), position: 'absolute', right: SCREEN_MARGIN },
-    fullWidth: { left: SCREEN_MARGIN },
   });

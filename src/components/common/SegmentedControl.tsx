@@ -49,13 +49,14 @@ export function SegmentedControl<Value extends string>({
               style={[styles.segment, isSelected && styles.selectedSegment]}
             >
               {option.icon && (
-                <Icon icon={option.icon} color={color} size={16} />
+                <Icon icon={option.icon} color={color} size={15} />
               )}
               <AppText
                 variant="captionStrong"
                 color={color}
                 numberOfLines={1}
                 maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                style={styles.label}
               >
                 {option.label}
               </AppText>
@@ -87,5 +88,6 @@ const createStyles = ({ colors }: Theme) =>
       minHeight: 40,
       paddingHorizontal: spacing.xs,
     },
+    label: { lineHeight: 16 },
     selectedSegment: { backgroundColor: colors.primary },
   });

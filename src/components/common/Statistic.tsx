@@ -66,6 +66,6 @@ export function StatisticGrid({
 }
 
 const styles = StyleSheet.create({
-  statistic: { minWidth: '33.3%', paddingRight: spacing.md },
+  statistic: { minWidth: '33.3%', paddingRight: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
 });

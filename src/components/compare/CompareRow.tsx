@@ -5,8 +5,8 @@ import { TableRow, TableValue } from '../sessions/TableRow';
 import { CompareColumns } from './CompareTable';
 import { SESSION_SYMBOLS } from './sessionSymbols';
 
-/** A row with a longer value, such as "10:59:59", uses smaller type. */
-const MAX_REGULAR_VALUE_LENGTH = 6;
+/** A row with a longer value, such as "123456" or "10:59:59", uses smaller type. */
+const MAX_REGULAR_VALUE_LENGTH = 5;
 
 export interface CompareValue {
   sessionIndex: number;

@@ -31,23 +31,26 @@ export function RoutePins({
   const roles = assignPointRoles(route);
   const visiblePoints = selectVisiblePoints(route.points, kinds, viewport);
   const labelledMarkers = selectLabelledMarkers(visiblePoints, viewport);
+  const pathEnds = route.points.filter(
+    (_, index) =>
+      roles[index].type === 'start' || roles[index].type === 'finish',
+  );
   // Where waypoints are drawn, a dot always means a waypoint.
   const crowdedCheckpoints = kinds.includes('waypoint')
-    ? new Set()
-    : selectCrowdedCheckpoints(visiblePoints, viewport);
+    ? []
+    : selectCrowdedCheckpoints(visiblePoints, pathEnds, viewport);
 
   return route.points.map((point, index) => {
     const role = roles[index];
     const isSelected = point.id === selectedPointId;
-    const isPathEnd = role.type === 'start' || role.type === 'finish';
     return (
-      (isSelected || isPathEnd || visiblePoints.has(point)) && (
+      (isSelected || pathEnds.includes(point) || visiblePoints.has(point)) && (
         <RoutePin
           key={point.id}
           point={point}
           isSelected={isSelected}
           isLabelVisible={isSelected || labelledMarkers.has(point)}
-          isCrowded={!isPathEnd && crowdedCheckpoints.has(point)}
+          isCrowded={crowdedCheckpoints.includes(point)}
           {...role}
           {...handlers}
         />

@@ -43,21 +43,21 @@ export function selectLabelledMarkers(
 /** The checkpoints that are drawn as dots, because their numbered discs would hide the line. */
 export function selectCrowdedCheckpoints(
   visiblePoints: Set<DraftPoint>,
+  pathEnds: readonly DraftPoint[],
   viewport: MapViewport,
-): Set<DraftPoint> {
+): DraftPoint[] {
   const checkpoints = [...visiblePoints].filter(
     point => point.kind === 'checkpoint',
   );
   if (checkpoints.length <= NUMBERING.maxUnthinnedCount) {
-    return new Set();
+    return [];
   }
-  // The first and the last are usually the start and the finish, which are always discs.
-  const spacedCheckpoints = selectSpacedPositions(
-    [checkpoints[0], ...checkpoints.slice(1).reverse()],
+  const spacedPoints = selectSpacedPositions(
+    [...pathEnds, ...checkpoints],
     viewport,
     NUMBERING.minDistance,
   );
-  return new Set(
-    checkpoints.filter(point => !spacedCheckpoints.includes(point)),
+  return checkpoints.filter(
+    point => !pathEnds.includes(point) && !spacedPoints.includes(point),
   );
 }

@@ -6,13 +6,10 @@ import { MIN_COMPARED_SESSION_COUNT } from '../../domain/sessions/sessionSummary
 import { hasSameDayNeighbor } from '../../domain/sessions/sessionTimes';
 import { useSessionList } from '../../hooks/useSessionList';
 import type { RouteDetail } from '../../lib/routes/loadRouteDetail';
-import {
-  FLOATING_BUTTON_CLEARANCE,
-  SCREEN_MARGIN,
-  spacing,
-} from '../../styles/metrics';
+import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
-import { FloatingButton } from '../common/FloatingButton';
+import { Button } from '../common/Button';
+import { ScreenFooter } from '../common/ScreenFooter';
 import { EmptySessionList } from './EmptySessionList';
 import { SessionRow } from './SessionRow';
 
@@ -38,8 +35,7 @@ export function RouteSessionList({
     detail.route.id,
   );
   const canCompare = selectedIds.length >= MIN_COMPARED_SESSION_COUNT;
-  const paddingBottom =
-    insets.bottom + (canCompare ? FLOATING_BUTTON_CLEARANCE : spacing.sm);
+  const paddingBottom = spacing.sm + (canCompare ? 0 : insets.bottom);
 
   return (
     <>
@@ -72,12 +68,16 @@ export function RouteSessionList({
         ListFooterComponentStyle={styles.footer}
       />
       {canCompare && (
-        <FloatingButton
-          isFullWidth
-          variant="inverse"
-          label={t('routes.sessionList.compare', { count: selectedIds.length })}
-          onPress={() => onCompare(selectedIds)}
-        />
+        <ScreenFooter>
+          <Button
+            variant="inverse"
+            label={t('routes.sessionList.compare', {
+              count: selectedIds.length,
+            })}
+            onPress={() => onCompare(selectedIds)}
+            style={styles.compareButton}
+          />
+        </ScreenFooter>
       )}
     </>
   );
@@ -114,4 +114,5 @@ const styles = StyleSheet.create({
     marginTop: 20,
   },
   footer: { marginTop: spacing.sm },
+  compareButton: { flex: 1 },
 });
