@@ -1,5 +1,9 @@
 import { computeCourseAlignment, type Movement } from './movement';
-import { findBestProjection, projectOnWholePath } from './pathProjection';
+import {
+  findBestProjection,
+  projectOnWholePath,
+  type PathProjection,
+} from './pathProjection';
 import { ON_ROUTE_DISTANCE_M } from './thresholds';
 import type { GuidancePlan, PathLocation } from './types';
 
