@@ -6,7 +6,7 @@ import { writeSettings } from '../src/database/settingsRepository';
 import type { Route } from '../src/domain/routes/types';
 import type { RecordedSession } from '../src/domain/sessions/types';
 import { DEFAULT_SETTINGS, type Settings } from '../src/domain/settings/types';
-import { createDevicePlaceSearch } from '../src/lib/createDevicePlaceSearch';
+import { createDevicePlaceSearch } from '../src/lib/map/createDevicePlaceSearch';
 import { startPhoneRuntime } from '../src/lib/phoneRuntime';
 import type { MapRenderer } from '../src/services/MapRenderer';
 import { createTestStorage } from './createTestStorage';

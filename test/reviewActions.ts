@@ -1,36 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import type { ReactTestInstance } from 'react-test-renderer';
-import type { Route } from '../src/domain/routes/types';
-import type {
-  RecordedSession,
-  Session,
-  TrackPoint,
-} from '../src/domain/sessions/types';
+import type { RecordedSession } from '../src/domain/sessions/types';
 import type {
   MapMarkerProps,
   MapPolylineProps,
 } from '../src/services/MapRenderer';
 import { createTestPhone, type PhoneData } from './createTestPhone';
-import { createSession, createTrack } from './factories/sessions';
 import { pressControl } from './pressControl';
 import { renderPhoneApp } from './renderPhoneApp';
 
 export const CHART_WIDTH = 300;
-
-/** The track has 101 points and leads 300 m east from the origin. */
-export function createRecordedSession(
-  route: Route,
-  overrides: Partial<Session> = {},
-  getPointOverrides?: (index: number) => Partial<TrackPoint>,
-): RecordedSession {
-  const session = createSession(route, overrides);
-  return {
-    session,
-    route,
-    track: createTrack(session, 101, getPointOverrides),
-  };
-}
 
 /** Launches the app on Route detail. By default the route equals the first session's copy. */
 export async function openSessionList(

@@ -1,4 +1,4 @@
-import { createDevicePlaceSearch } from '../../src/lib/createDevicePlaceSearch';
+import { createDevicePlaceSearch } from '../../src/lib/map/createDevicePlaceSearch';
 import type { Place, PlaceSearch } from '../../src/services/PlaceSearch';
 import type { SqlExecutor } from '../../src/services/SqlConnection';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useRuntime } from '../context/RuntimeContext';
 import type { LatLng } from '../domain/geometry/types';
-import { findCurrentPosition } from '../lib/findCurrentPosition';
+import { findCurrentPosition } from '../lib/map/findCurrentPosition';
 import { useEditorMessages } from './useEditorMessages';
 
 interface LocationOptions {

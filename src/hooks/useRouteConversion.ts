@@ -6,7 +6,7 @@ import type {
   RouteConversion,
   RouteSource,
 } from '../domain/routeConversion/types';
-import { runStepsInSlices } from '../lib/runStepsInSlices';
+import { runStepsInSlices } from '../lib/tasks/runStepsInSlices';
 
 /**
  * Undefined while the conversion runs. `source` is too large for a query key, so it must not

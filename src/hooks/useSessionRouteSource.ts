@@ -5,7 +5,7 @@ import { buildSessionRouteSource } from '../domain/routeConversion/sessionRouteS
 import type { RouteSource } from '../domain/routeConversion/types';
 import { getStartTime } from '../domain/sessions/sessionTimes';
 import type { LocalTime } from '../domain/units/localTime';
-import { readRecordedSession } from '../lib/gpx/readRecordedSession';
+import { loadRecordedSession } from '../lib/sessions/loadRecordedSession';
 import type { SqlExecutor } from '../services/SqlConnection';
 
 interface SessionRouteSource {
@@ -34,7 +34,7 @@ async function findSessionRouteSource(
   if (session === null) {
     return null;
   }
-  const recordedSession = await readRecordedSession(executor, session);
+  const recordedSession = await loadRecordedSession(executor, session);
   const source = buildSessionRouteSource(recordedSession);
   const startTime = getStartTime(session);
   return source && { source, routeName: recordedSession.route.name, startTime };

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import type { ReadControls } from '../lib/files/readTextChunks';
+import type { TaskControls } from '../lib/tasks/taskControls';
 
 export interface TaskProgress {
   /** From 0 to 1 while a task runs, otherwise null. */
   fraction: number | null;
   /** Resolves with null when the task is cancelled. */
   runTask: <Result>(
-    task: (controls: ReadControls) => Promise<Result>,
+    task: (controls: TaskControls) => Promise<Result>,
   ) => Promise<Result | null>;
   cancelTask: () => void;
 }
@@ -19,7 +19,7 @@ export function useTaskProgress(): TaskProgress {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function runTask<Result>(
-    task: (controls: ReadControls) => Promise<Result>,
+    task: (controls: TaskControls) => Promise<Result>,
   ): Promise<Result | null> {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createCheckpoint, createRoute } from '../../test/factories/routes';
+import { createRecordedSession } from '../../test/factories/sessions';
 import { pressControl } from '../../test/pressControl';
 import {
   CHART_WIDTH,
   compareListedSessions,
-  createRecordedSession,
   dragAlongChart,
   getMapLines,
   getMarkerPosition,

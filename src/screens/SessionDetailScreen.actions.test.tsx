@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createRoute } from '../../test/factories/routes';
+import { createRecordedSession } from '../../test/factories/sessions';
 import { pressControl } from '../../test/pressControl';
-import {
-  createRecordedSession,
-  openSessionDetail,
-} from '../../test/reviewActions';
+import { openSessionDetail } from '../../test/reviewActions';
 
 const recordedSession = createRecordedSession(createRoute());
 

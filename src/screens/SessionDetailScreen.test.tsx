@@ -4,9 +4,9 @@ import {
   createRoute,
   createSquareRoute,
 } from '../../test/factories/routes';
+import { createRecordedSession } from '../../test/factories/sessions';
 import { pressControl } from '../../test/pressControl';
 import {
-  createRecordedSession,
   getMapLines,
   openSessionDetail,
   openSessionList,

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createRoute } from '../../test/factories/routes';
+import { createRecordedSession } from '../../test/factories/sessions';
 import { pressControl } from '../../test/pressControl';
 import {
   CHART_WIDTH,
-  createRecordedSession,
   dragAlongChart,
   getMapLines,
   getMarkerPosition,

@@ -3,6 +3,8 @@ export interface SharedFile {
   mimeType: string;
 }
 
+export type ShareOutcome = 'shared' | 'cancelled';
+
 export interface ShareSheet {
-  shareFile(file: SharedFile): Promise<'shared' | 'cancelled'>;
+  shareFile(file: SharedFile): Promise<ShareOutcome>;
 }

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { MAX_COMPARED_SESSION_COUNT } from '../domain/sessions/sessionSummary';
+import { MAX_COMPARED_SESSION_COUNT } from '../domain/sessions/comparison';
 
 export interface SessionSelectionState {
   selectedIds: string[];

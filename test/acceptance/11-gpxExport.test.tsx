@@ -1,7 +1,8 @@
 import { DOMParser } from '@xmldom/xmldom';
 import { createRoute } from '../factories/routes';
+import { createRecordedSession } from '../factories/sessions';
 import { pressControl } from '../pressControl';
-import { createRecordedSession, openSessionDetail } from '../reviewActions';
+import { openSessionDetail } from '../reviewActions';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 const EXTENSION_NAMESPACE =

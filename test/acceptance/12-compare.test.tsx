@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { lightPalette } from '../../src/styles/colors';
 import { createSquareRoute } from '../factories/routes';
-import {
-  createRecordedSession,
-  getMapLines,
-  openComparison,
-} from '../reviewActions';
+import { createRecordedSession } from '../factories/sessions';
+import { getMapLines, openComparison } from '../reviewActions';
 
 const route = createSquareRoute();
 const sessions = [

@@ -1,5 +1,9 @@
 import type { Route } from '../../src/domain/routes/types';
-import type { Session, TrackPoint } from '../../src/domain/sessions/types';
+import type {
+  RecordedSession,
+  Session,
+  TrackPoint,
+} from '../../src/domain/sessions/types';
 import { createSequentialId } from './ids';
 import { createPosition } from './routes';
 
@@ -53,4 +57,18 @@ export function createTrack(
     segmentIndex: 0,
     ...getOverrides(index),
   }));
+}
+
+/** The track has 101 points and leads 300 m east from the origin. */
+export function createRecordedSession(
+  route: Route,
+  overrides: Partial<Session> = {},
+  getPointOverrides?: (index: number) => Partial<TrackPoint>,
+): RecordedSession {
+  const session = createSession(route, overrides);
+  return {
+    session,
+    route,
+    track: createTrack(session, 101, getPointOverrides),
+  };
 }

@@ -1,8 +1,12 @@
-import type { SharedFile, ShareSheet } from '../../src/services/ShareSheet';
+import type {
+  SharedFile,
+  ShareOutcome,
+  ShareSheet,
+} from '../../src/services/ShareSheet';
 
 export class FakeShareSheet implements ShareSheet {
   readonly sharedFiles: SharedFile[] = [];
-  result: 'shared' | 'cancelled' = 'shared';
+  result: ShareOutcome = 'shared';
 
   shareFile(file: SharedFile) {
     this.sharedFiles.push(file);

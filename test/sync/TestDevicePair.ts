@@ -1,4 +1,4 @@
-import { findWatchStatus } from '../../src/database/phone/routeRepository';
+import { findWatchStatus } from '../../src/database/sync/routeStatusRepository';
 import { listWatchRouteSummaries } from '../../src/database/watch/watchRouteRepository';
 import type { Route } from '../../src/domain/routes/types';
 import type { Session } from '../../src/domain/sessions/types';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { LatLng } from '../../domain/geometry/types';
-import { MAX_COMPARED_SESSION_COUNT } from '../../domain/sessions/sessionSummary';
+import { MAX_COMPARED_SESSION_COUNT } from '../../domain/sessions/comparison';
 import type { MapCursorStore } from '../../stores/mapCursorStore';
 import { useTheme } from '../../styles/theme';
 import { CENTER_ANCHOR, zIndexes } from '../map/mapConstants';

@@ -1,9 +1,6 @@
-import {
-  computeFitRegion,
-  type MapSize,
-} from '../../domain/geometry/cameraFit';
+import { computeFitRegion } from '../../domain/geometry/cameraFit';
 import { projectToMap, unprojectFromMap } from '../../domain/geometry/mercator';
-import type { LatLng, MapRegion } from '../../domain/geometry/types';
+import type { LatLng, MapRegion, MapSize } from '../../domain/geometry/types';
 import type { RoutePointKind } from '../../domain/routes/types';
 
 /** How far a marker's pill can extend beyond the margin that every pin gets. */

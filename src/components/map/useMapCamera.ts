@@ -7,8 +7,8 @@ import {
   useState,
   type Ref,
 } from 'react';
-import { WORLD_REGION, type MapSize } from '../../domain/geometry/cameraFit';
-import type { LatLng, MapRegion } from '../../domain/geometry/types';
+import { WORLD_REGION } from '../../domain/geometry/cameraFit';
+import type { LatLng, MapRegion, MapSize } from '../../domain/geometry/types';
 import type { MapCamera, MapCanvasProps } from '../../services/MapRenderer';
 import { useIsMotionReduced } from '../common/ReducedMotionProvider';
 import { computePinFitRegion } from './computePinFitRegion';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_COMPARED_SESSION_COUNT } from '../../domain/sessions/sessionSummary';
+import { MIN_COMPARED_SESSION_COUNT } from '../../domain/sessions/comparison';
 import { hasSameDayNeighbor } from '../../domain/sessions/sessionTimes';
 import { useSessionList } from '../../hooks/useSessionList';
 import type { RouteDetail } from '../../lib/routes/loadRouteDetail';

@@ -1,5 +1,4 @@
 import { computeRouteOutline } from '../../domain/routes/routeOutline';
-import type { RouteWatchStatus } from '../../domain/routes/routeSummary';
 import { getPathKey } from '../../domain/routes/routeVersions';
 import type { Route, RoutePoint } from '../../domain/routes/types';
 import { normalizeSearchText } from '../../domain/text/unicodeText';
@@ -24,18 +23,6 @@ export async function findRoute(
     [routeId],
   );
   return rows.length === 0 ? null : parseRouteRow(rows[0]);
-}
-
-/** Returns null when the route does not exist. */
-export async function findWatchStatus(
-  executor: SqlExecutor,
-  routeId: string,
-): Promise<RouteWatchStatus | null> {
-  const rows = await executor.executeSql<{ watchStatus: RouteWatchStatus }>(
-    'SELECT watchStatus FROM routes WHERE id = ?',
-    [routeId],
-  );
-  return rows.at(0)?.watchStatus ?? null;
 }
 
 export async function listRouteIds(executor: SqlExecutor): Promise<string[]> {

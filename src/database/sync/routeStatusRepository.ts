@@ -2,6 +2,18 @@ import type { RouteWatchStatus } from '../../domain/routes/routeSummary';
 import type { SqlExecutor } from '../../services/SqlConnection';
 import { updateRow } from '../rowStatements';
 
+/** Returns null when the route does not exist. */
+export async function findWatchStatus(
+  executor: SqlExecutor,
+  routeId: string,
+): Promise<RouteWatchStatus | null> {
+  const rows = await executor.executeSql<{ watchStatus: RouteWatchStatus }>(
+    'SELECT watchStatus FROM routes WHERE id = ?',
+    [routeId],
+  );
+  return rows.at(0)?.watchStatus ?? null;
+}
+
 export function updateRouteStatus(
   transaction: SqlExecutor,
   routeId: string,

@@ -1,5 +1,5 @@
 import { computeCumulativeDistancesM } from '../geometry/distance';
-import type { LatLng } from '../geometry/types';
+import type { ElevatedPosition } from '../geometry/types';
 import { computeAscentM } from './ascent';
 import {
   downsampleSeries,
@@ -8,10 +8,6 @@ import {
   type ChartSample,
   type ValueRange,
 } from './chartSamples';
-
-export interface ElevatedPosition extends LatLng {
-  elevationM: number | null;
-}
 
 export interface ElevationProfile {
   /** Elevation over distance, both in meters. */

@@ -1,14 +1,9 @@
 import { projectToMap, unprojectFromMap, unwrapLine } from './mercator';
-import type { LatLng, MapRegion } from './types';
+import type { LatLng, MapRegion, MapSize } from './types';
 
 export const WORLD_REGION: MapRegion = { lat: 20, lng: 0, zoom: 2 };
 /** A single point or a very short route is shown with a few streets around it. */
 const MAX_FIT_ZOOM = 17;
-
-export interface MapSize {
-  width: number;
-  height: number;
-}
 
 /** The closest region that shows all of `positions` in an area of `size`. */
 export function computeFitRegion(

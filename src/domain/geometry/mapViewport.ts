@@ -1,6 +1,5 @@
-import type { MapSize } from './cameraFit';
 import { projectToMap, unwrapPosition, type MapPoint } from './mercator';
-import type { LatLng, MapRegion } from './types';
+import type { LatLng, MapRegion, MapSize } from './types';
 
 /** The part of the map that gets markers: a square that covers the screen with a margin. */
 export interface MapViewport {

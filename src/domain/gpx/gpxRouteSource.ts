@@ -3,13 +3,13 @@ import type { PointContent, RouteSource } from '../routeConversion/types';
 import { MAX_POINT_LABEL_LENGTH, MIN_ROUTE_POINT_COUNT } from '../routes/types';
 import { truncateText } from '../text/unicodeText';
 import { GpxError } from './GpxError';
+import { parseRouteExtension } from './routeExtension';
+import type { GpxDocument, GpxPoint } from './types';
 import {
   DEFAULT_MARKER_EMOJI,
   findLeadingEmoji,
   findSymbolEmoji,
-} from './markerEmoji';
-import { parseRouteExtension } from './routeExtension';
-import type { GpxDocument, GpxPoint } from './types';
+} from './waypointEmoji';
 
 /** A split compares each marker with each leg of the line, so their number needs a limit. */
 export const MAX_IMPORTED_MARKER_COUNT = 2000;

@@ -1,11 +1,7 @@
 import { normalizeSearchText } from '../text/unicodeText';
-import { getTagKey, normalizeTags } from './tags';
+import { hasTag, normalizeTags } from './tags';
 
 const MAX_SUGGESTION_COUNT = 10;
-
-export function hasTag(tags: readonly string[], tag: string): boolean {
-  return tags.map(getTagKey).includes(getTagKey(tag));
-}
 
 /** The first `candidates` that contain `text` and are not among `routeTags`. */
 export function suggestTags(

@@ -1,11 +1,11 @@
 import type { ChartSample } from '../charts/chartSamples';
 import { getPathKey } from '../routes/routeVersions';
-import {
-  MAX_COMPARED_SESSION_COUNT,
-  MIN_COMPARED_SESSION_COUNT,
-} from './sessionSummary';
-import { compareSplits, type SessionWithRoute, type SplitRow } from './splits';
+import { compareSplits, type SplitRow } from './splits';
 import { buildTimeGapSamples } from './timeGaps';
+import type { SessionWithRoute } from './types';
+
+export const MIN_COMPARED_SESSION_COUNT = 2;
+export const MAX_COMPARED_SESSION_COUNT = 4;
 
 export interface ComparedSession extends SessionWithRoute {
   /** The index in `Comparison.sessions`, which determines the session's letter and color. */
@@ -44,7 +44,7 @@ export function buildComparison(
   const samePathSessions = findSamePathSessions(sessions);
   return {
     sessions,
-    best: findBest(sessions),
+    best: findFastestSession(sessions),
     samePathSessions,
     splitRows: compareSplits(samePathSessions),
     timeGaps: buildTimeGaps(samePathSessions),
@@ -63,7 +63,7 @@ function canCompare(selection: readonly SessionWithRoute[]): boolean {
  * The lowest `routeDurationS` or, when no session finished, the lowest `movingDurationS`.
  * `sessions` is newest first, so the earlier session wins a tie.
  */
-function findBest(sessions: ComparedSession[]): ComparedSession {
+function findFastestSession(sessions: ComparedSession[]): ComparedSession {
   const hasFinish = sessions.some(
     ({ session }) => session.routeDurationS !== null,
   );
@@ -91,7 +91,8 @@ function buildTimeGaps(sessions: ComparedSession[]): TimeGapSeries[] {
   if (finishedSessions.length < MIN_COMPARED_SESSION_COUNT) {
     return [];
   }
-  const bestProfile = findBest(finishedSessions).session.progressProfile;
+  const bestProfile =
+    findFastestSession(finishedSessions).session.progressProfile;
   return finishedSessions.map(entry => ({
     ...entry,
     samples: buildTimeGapSamples(

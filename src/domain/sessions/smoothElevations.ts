@@ -1,4 +1,4 @@
-import type { ElevatedPosition } from '../charts/elevationProfile';
+import type { ElevatedPosition } from '../geometry/types';
 import type { TrackPoint } from './types';
 
 const WINDOW_RADIUS_MS = 10_000;

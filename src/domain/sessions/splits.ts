@@ -1,11 +1,9 @@
 import { planPath } from '../guidance/guidancePlan';
 import type { PointRole } from '../routes/pointRoles';
-import type { CheckpointSplit, RecordedSession } from './types';
+import type { CheckpointSplit, SessionWithRoute } from './types';
 
 /** Split distances come from two devices, whose floating-point results can differ. */
 const DISTANCE_TOLERANCE_M = 1;
-
-export type SessionWithRoute = Omit<RecordedSession, 'track'>;
 
 /** The point of the path at which a split ends. */
 export interface SplitEnd {

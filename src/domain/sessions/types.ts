@@ -69,3 +69,5 @@ export interface RecordedSession {
   /** The copy of the route that the session followed. */
   route: Route;
 }
+
+export type SessionWithRoute = Omit<RecordedSession, 'track'>;

@@ -11,16 +11,17 @@ import { BackupEncoder } from '../../domain/backup/BackupEncoder';
 import type { BackupRecord } from '../../domain/backup/backupFormat';
 import type { Route } from '../../domain/routes/types';
 import { formatIsoDate } from '../../domain/units/localTime';
+import type { ShareOutcome } from '../../services/ShareSheet';
 import type { SqlExecutor } from '../../services/SqlConnection';
-import type { ReadControls } from '../files/readTextChunks';
 import { getDeviceLocalTime } from '../getDeviceLocalTime';
 import type { PhoneRuntime } from '../phoneRuntime';
+import { throwIfAborted, type TaskControls } from '../tasks/taskControls';
 
 /** Writes all routes, sessions and settings to one file, and opens the share sheet on it. */
 export async function exportBackup(
   runtime: PhoneRuntime,
-  { signal, onProgress }: ReadControls = {},
-): Promise<'shared' | 'cancelled'> {
+  { signal, onProgress }: TaskControls = {},
+): Promise<ShareOutcome> {
   const { clock, database, fileSystem, shareSheet } = runtime;
   const localTime = getDeviceLocalTime(clock);
   const { routeCount, sessionCount } = await countRecords(database);
@@ -32,11 +33,7 @@ export async function exportBackup(
 
   let writtenCount = 0;
   async function appendRecord(record: BackupRecord): Promise<void> {
-    if (signal?.aborted) {
-      throw new Error(
-        `signal aborted the backup after ${writtenCount} records`,
-      );
-    }
+    throwIfAborted(signal);
     await fileSystem.appendText(uri, encoder.encodeRecord(record));
     if (record.type !== 'routeCopy') {
       writtenCount += 1;

@@ -6,17 +6,14 @@ import type {
   RecordCounts,
 } from '../../domain/backup/backupFormat';
 import type { FileSystem } from '../../services/FileSystem';
-import {
-  readTextChunks,
-  TextFileError,
-  type ReadControls,
-} from '../files/readTextChunks';
+import { readTextChunks, TextFileError } from '../files/readTextChunks';
+import type { TaskControls } from '../tasks/taskControls';
 
 export interface BackupSummary extends RecordCounts {
   createdAt: string;
 }
 
-interface ReadBackupOptions extends ReadControls {
+interface ReadBackupOptions extends TaskControls {
   onRecord: (record: BackupRecord) => void | Promise<void>;
 }
 
@@ -58,7 +55,7 @@ export async function readBackup(
 export async function inspectBackup(
   fileSystem: FileSystem,
   uri: string,
-  controls: ReadControls = {},
+  controls: TaskControls = {},
 ): Promise<BackupSummary> {
   const countsByType = { route: 0, routeCopy: 0, session: 0 };
   const { createdAt } = await readBackup(fileSystem, uri, {

@@ -5,7 +5,7 @@ import { phoneDataArbitrary } from '../../../test/factories/phoneDataArbitrary';
 import { createRoute } from '../../../test/factories/routes';
 import { createSession, createTrack } from '../../../test/factories/sessions';
 import { readPhoneData } from '../../../test/readPhoneData';
-import { findWatchStatus } from '../../database/phone/routeRepository';
+import { findWatchStatus } from '../../database/sync/routeStatusRepository';
 import { deleteSession } from '../sessions/deleteSession';
 import { restoreBackup } from './restoreBackup';
 

@@ -17,9 +17,9 @@ import type {
 import type { Route } from '../../domain/routes/types';
 import type { Settings } from '../../domain/settings/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
-import type { ReadControls } from '../files/readTextChunks';
 import type { PhoneRuntime } from '../phoneRuntime';
 import { queueRouteUpdate, queueSettingsUpdate } from '../sync/phoneQueue';
+import type { TaskControls } from '../tasks/taskControls';
 import { readBackup } from './readBackup';
 
 /** The counts are of the routes and sessions that were added or updated. */
@@ -31,7 +31,7 @@ export interface RestoreResult extends RecordCounts {
 export async function restoreBackup(
   runtime: PhoneRuntime,
   uri: string,
-  controls: ReadControls = {},
+  controls: TaskControls = {},
 ): Promise<RestoreResult> {
   const result = await runtime.database.runTransaction(async transaction => {
     const counts = { routeCount: 0, sessionCount: 0 };

@@ -1,5 +1,6 @@
 import { FakeFileSystem } from '../../../test/fakes/FakeFileSystem';
-import { readTextChunks, type ReadControls } from './readTextChunks';
+import type { TaskControls } from '../tasks/taskControls';
+import { readTextChunks } from './readTextChunks';
 
 const MAX_BYTE_COUNT = 1_000_000;
 /** The odd byte at the start puts each chunk boundary inside an emoji. */
@@ -7,7 +8,7 @@ const LONG_TEXT = `a${'💧'.repeat(100_000)}`;
 
 function startReading(
   content: string | Uint8Array,
-  controls: ReadControls = {},
+  controls: TaskControls = {},
 ) {
   const fileSystem = new FakeFileSystem();
   const readBytes = jest.spyOn(fileSystem, 'readBytes');

@@ -1,6 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { FileSystem } from '../../services/FileSystem';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { throwIfAborted, type TaskControls } from '../tasks/taskControls';
+import { yieldToEventLoop } from '../tasks/yieldToEventLoop';
 
 const CHUNK_BYTE_COUNT = 128 * 1024;
 
@@ -17,13 +18,7 @@ export class TextFileError extends Error {
   }
 }
 
-export interface ReadControls {
-  signal?: AbortSignal;
-  /** `fraction` is from 0 to 1. */
-  onProgress?: (fraction: number) => void;
-}
-
-interface ReadOptions extends ReadControls {
+interface ReadOptions extends TaskControls {
   /** A larger file is refused before any of it is read. */
   maxByteCount: number;
   /** The next chunk is read once the returned promise, if any, resolves. */
@@ -49,9 +44,7 @@ export async function readTextChunks(
       await yieldToEventLoop();
     }
     const bytes = await fileSystem.readBytes(uri, offset, CHUNK_BYTE_COUNT);
-    if (signal?.aborted) {
-      throw new Error(`signal aborted the read at byte offset ${offset}`);
-    }
+    throwIfAborted(signal);
     await onText(decodeChunk(decoder, bytes));
     onProgress?.((offset + bytes.length) / byteCount);
   }

@@ -2,16 +2,17 @@ import { buildGpxFileName } from '../../domain/gpx/gpxFileName';
 import { writeSessionGpx } from '../../domain/gpx/writeSessionGpx';
 import { getStartTime } from '../../domain/sessions/sessionTimes';
 import type { Session } from '../../domain/sessions/types';
+import type { ShareOutcome } from '../../services/ShareSheet';
 import type { PhoneRuntime } from '../phoneRuntime';
-import { readRecordedSession } from './readRecordedSession';
-import { shareGpxFile, type ShareOutcome } from './shareGpxFile';
+import { loadRecordedSession } from '../sessions/loadRecordedSession';
+import { shareGpxFile } from './shareGpxFile';
 
 /** Opens the share sheet on the recorded track. The file name has the session's local date. */
 export async function exportSession(
   runtime: PhoneRuntime,
   session: Session,
 ): Promise<ShareOutcome> {
-  const recordedSession = await readRecordedSession(runtime.database, session);
+  const recordedSession = await loadRecordedSession(runtime.database, session);
   const fileName = buildGpxFileName(
     recordedSession.route.name,
     getStartTime(session),

@@ -1,7 +1,8 @@
 import { GpxReader } from '../../domain/gpx/GpxReader';
 import type { GpxDocument } from '../../domain/gpx/types';
 import type { FileSystem } from '../../services/FileSystem';
-import { readTextChunks, type ReadControls } from '../files/readTextChunks';
+import { readTextChunks } from '../files/readTextChunks';
+import type { TaskControls } from '../tasks/taskControls';
 
 export const MAX_GPX_MEGABYTE_COUNT = 50;
 /** The unit of the file managers on Android and iOS. */
@@ -11,7 +12,7 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 export async function readGpxFile(
   fileSystem: FileSystem,
   uri: string,
-  controls: ReadControls = {},
+  controls: TaskControls = {},
 ): Promise<GpxDocument> {
   const reader = new GpxReader();
   await readTextChunks(fileSystem, uri, {

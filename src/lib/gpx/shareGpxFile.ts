@@ -1,8 +1,7 @@
 import { GPX_MIME_TYPE } from '../../domain/gpx/gpxElements';
-import { yieldToEventLoop } from '../files/yieldToEventLoop';
+import type { ShareOutcome } from '../../services/ShareSheet';
 import type { PhoneRuntime } from '../phoneRuntime';
-
-export type ShareOutcome = 'shared' | 'cancelled';
+import { yieldToEventLoop } from '../tasks/yieldToEventLoop';
 
 /** The file stays in the cache directory, since the receiving app may read it much later. */
 export async function shareGpxFile(

@@ -1,11 +1,9 @@
-import {
-  findRoute,
-  findWatchStatus,
-} from '../../database/phone/routeRepository';
+import { findRoute } from '../../database/phone/routeRepository';
 import {
   countSessions,
   findBestSession,
 } from '../../database/phone/sessionRepository';
+import { findWatchStatus } from '../../database/sync/routeStatusRepository';
 import type { RouteWatchStatus } from '../../domain/routes/routeSummary';
 import type { Route } from '../../domain/routes/types';
 import type { Session } from '../../domain/sessions/types';

@@ -1,6 +1,6 @@
 import { findRouteCopy } from '../../database/phone/routeCopyRepository';
 import { findSession } from '../../database/phone/sessionRepository';
-import type { SessionWithRoute } from '../../domain/sessions/splits';
+import type { SessionWithRoute } from '../../domain/sessions/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
 
 /** Reads a session and the copy of the route that it followed, but not its track. */

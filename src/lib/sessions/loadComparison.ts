@@ -8,8 +8,8 @@ import { decodeTrackPositions } from '../../domain/sessions/trackColumns';
 import { buildTrackLines } from '../../domain/sessions/trackLines';
 import { splitTrackSegments } from '../../domain/sessions/trackSegments';
 import type { SqlExecutor } from '../../services/SqlConnection';
-import { yieldToEventLoop } from '../files/yieldToEventLoop';
-import { runStepsInSlices } from '../runStepsInSlices';
+import { runStepsInSlices } from '../tasks/runStepsInSlices';
+import { yieldToEventLoop } from '../tasks/yieldToEventLoop';
 import { findSessionWithRoute } from './findSessionWithRoute';
 
 /** Reads no tracks. Null when the existing ones of `sessionIds` cannot be compared. */

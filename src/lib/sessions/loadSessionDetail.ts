@@ -1,11 +1,8 @@
 import { findRoute } from '../../database/phone/routeRepository';
 import { findBestSession } from '../../database/phone/sessionRepository';
 import { getPathKey } from '../../domain/routes/routeVersions';
-import {
-  locateSplits,
-  type LocatedSplit,
-  type SessionWithRoute,
-} from '../../domain/sessions/splits';
+import { locateSplits, type LocatedSplit } from '../../domain/sessions/splits';
+import type { SessionWithRoute } from '../../domain/sessions/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
 import { findSessionWithRoute } from './findSessionWithRoute';
 

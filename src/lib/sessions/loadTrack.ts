@@ -6,7 +6,7 @@ import {
 import type { TrackPoint } from '../../domain/sessions/types';
 import type { Steps } from '../../domain/steps/steps';
 import type { SqlExecutor } from '../../services/SqlConnection';
-import { runStepsInSlices } from '../runStepsInSlices';
+import { runStepsInSlices } from '../tasks/runStepsInSlices';
 
 /** Like `readTrack`, but lets the UI run between blocks. */
 export async function loadTrack(

@@ -10,8 +10,8 @@ import { buildTrackLines } from '../../domain/sessions/trackLines';
 import { splitTrackSegments } from '../../domain/sessions/trackSegments';
 import type { Session } from '../../domain/sessions/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
-import { yieldToEventLoop } from '../files/yieldToEventLoop';
-import { runStepsInSlices } from '../runStepsInSlices';
+import { runStepsInSlices } from '../tasks/runStepsInSlices';
+import { yieldToEventLoop } from '../tasks/yieldToEventLoop';
 import { loadTrack } from './loadTrack';
 
 /** What the map and the charts show of a track. Its size does not grow with the track. */

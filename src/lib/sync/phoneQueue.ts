@@ -1,10 +1,10 @@
-import { findWatchStatus } from '../../database/phone/routeRepository';
 import { findBestSession } from '../../database/phone/sessionRepository';
 import {
   queueMessages,
   type QueueServices,
 } from '../../database/sync/outboxRepository';
 import {
+  findWatchStatus,
   listWatchRouteIds,
   updateRouteStatus,
 } from '../../database/sync/routeStatusRepository';

@@ -1,5 +1,5 @@
-import { findWatchStatus } from '../../database/phone/routeRepository';
 import {
+  findWatchStatus,
   markAllRoutesWaiting,
   updateRouteStatus,
 } from '../../database/sync/routeStatusRepository';

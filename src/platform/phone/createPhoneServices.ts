@@ -1,5 +1,5 @@
 import { version } from '../../../package.json';
-import { createDevicePlaceSearch } from '../../lib/createDevicePlaceSearch';
+import { createDevicePlaceSearch } from '../../lib/map/createDevicePlaceSearch';
 import type { PhoneServices } from '../../services/AppServices';
 import { createCommonServices } from '../createCommonServices';
 import { googleMapRenderer } from '../map/googleMapRenderer';

@@ -2,10 +2,10 @@ import { findRouteCopy } from '../../database/phone/routeCopyRepository';
 import { findRoute } from '../../database/phone/routeRepository';
 import type { RecordedSession, Session } from '../../domain/sessions/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
-import { loadTrack } from '../sessions/loadTrack';
+import { loadTrack } from './loadTrack';
 
 /** The result's `route` is the copy that the session followed, under the route's current name. */
-export async function readRecordedSession(
+export async function loadRecordedSession(
   executor: SqlExecutor,
   session: Session,
 ): Promise<RecordedSession> {

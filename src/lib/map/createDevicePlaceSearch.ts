@@ -1,10 +1,10 @@
-import { searchPlaces } from '../database/phone/placeRepository';
+import { searchPlaces } from '../../database/phone/placeRepository';
 import {
   formatCoordinates,
   parseCoordinates,
-} from '../domain/geometry/coordinateText';
-import type { PlaceSearch } from '../services/PlaceSearch';
-import type { SqlExecutor } from '../services/SqlConnection';
+} from '../../domain/geometry/coordinateText';
+import type { PlaceSearch } from '../../services/PlaceSearch';
+import type { SqlExecutor } from '../../services/SqlConnection';
 
 /** Finds saved route names, marker labels and typed coordinates. */
 export function createDevicePlaceSearch(database: SqlExecutor): PlaceSearch {

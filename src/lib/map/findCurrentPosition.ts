@@ -1,5 +1,5 @@
-import type { LatLng } from '../domain/geometry/types';
-import type { PhoneRuntime } from './phoneRuntime';
+import type { LatLng } from '../../domain/geometry/types';
+import type { PhoneRuntime } from '../phoneRuntime';
 
 interface PositionRequest {
   /** Allows the system's permission prompt. */

@@ -1,5 +1,6 @@
-import type { Steps } from '../domain/steps/steps';
-import { yieldToEventLoop } from './files/yieldToEventLoop';
+import type { Steps } from '../../domain/steps/steps';
+import { throwIfAborted } from './taskControls';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const SLICE_DURATION_MS = 30;
 
@@ -15,9 +16,7 @@ export async function runStepsInSlices<Result>(
       await yieldToEventLoop();
       sliceStartMs = Date.now();
     }
-    if (signal?.aborted) {
-      throw new Error('signal aborted the steps');
-    }
+    throwIfAborted(signal);
     step = steps.next();
   }
   return step.value;

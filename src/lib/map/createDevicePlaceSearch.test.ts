@@ -1,9 +1,9 @@
-import { startTestPhone } from '../../test/createTestPhone';
+import { startTestPhone } from '../../../test/createTestPhone';
 import {
   createCheckpoint,
   createMarker,
   createRoute,
-} from '../../test/factories/routes';
+} from '../../../test/factories/routes';
 import { createDevicePlaceSearch } from './createDevicePlaceSearch';
 
 const route = createRoute({
