@@ -1,3 +1,4 @@
+import { Emitter } from '../../src/services/Emitter';
 import type { WorkoutService } from '../../src/services/WorkoutService';
 
 export class FakeWorkoutService implements WorkoutService {
@@ -6,6 +7,10 @@ export class FakeWorkoutService implements WorkoutService {
   hasBatterySaver = false;
   /** While set, starting a workout fails. */
   startError: Error | null = null;
+  private readonly ticks = new Emitter();
+
+  readonly onTick = this.ticks.subscribe;
+  readonly emitTick = this.ticks.emit;
 
   startWorkout(routeName: string) {
     if (this.startError) {

@@ -41,6 +41,7 @@ export class ActiveSession {
   /** Session time minus monotonic time. A change of the wall clock does not move it. */
   private readonly timeAnchorMs: number;
   private unsubscribeLocation: Unsubscribe | null = null;
+  private unsubscribeTicks: Unsubscribe | null = null;
   private unsubscribeHeartRate: Unsubscribe | null = null;
 
   constructor(
@@ -81,18 +82,24 @@ export class ActiveSession {
 
   /** Both sensors also run during a pause, so that Resume has a position at once. */
   startSensors(): void {
-    const { sensors } = this.dependencies;
+    const { sensors, workoutService } = this.dependencies;
     this.unsubscribeLocation ??= sensors.onLocation(this.handleLocation);
     this.unsubscribeHeartRate ??= sensors.onHeartRate(this.handleHeartRate);
+    // The moving time must also be stored while both sensors are silent.
+    this.unsubscribeTicks ??= workoutService.onTick(() =>
+      this.applyCommand('tick'),
+    );
   }
 
-  stopLocation(): void {
+  stopLocationAndTicks(): void {
     this.unsubscribeLocation?.();
     this.unsubscribeLocation = null;
+    this.unsubscribeTicks?.();
+    this.unsubscribeTicks = null;
   }
 
   stopSensors(): void {
-    this.stopLocation();
+    this.stopLocationAndTicks();
     this.unsubscribeHeartRate?.();
     this.unsubscribeHeartRate = null;
   }

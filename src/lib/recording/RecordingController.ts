@@ -20,7 +20,7 @@ import { ActiveSession, type RecordingDependencies } from './ActiveSession';
 import { updateBestProfile } from './updateBestProfile';
 
 /**
- * Runs the watch's session from Start to Save or Discard. Sensor events drive it, because timers
+ * Runs the watch's session from Start to Save or Discard. Native events drive it, because timers
  * and rendering stop while the screen is off.
  */
 export class RecordingController {
@@ -71,7 +71,7 @@ export class RecordingController {
     );
   }
 
-  /** Keeps a visible timer running while no sensor reports. */
+  /** Brings the time up to date for the display. */
   readonly advanceTime = (): void => {
     if (this.getSnapshot()?.state.recording.status !== 'completed') {
       this.session?.applyCommand('tick');
@@ -98,7 +98,7 @@ export class RecordingController {
     const { workoutService, diagnostics } = this.dependencies;
     const session = this.requireSession('recording', 'paused');
     session.applyCommand('end');
-    session.stopLocation();
+    session.stopLocationAndTicks();
     await session.tryFlushBuffer();
     await workoutService
       .stopWorkout()

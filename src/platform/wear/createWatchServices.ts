@@ -13,7 +13,12 @@ export function createWatchServices(): WatchServices {
     ...createCommonServices(() => NativeWearSensors.getElapsedRealtimeMs()),
     sensors: createWatchSensors(NativeWearSensors),
     permissions: watchPermissions,
-    workoutService: NativeWearWorkout,
+    workoutService: {
+      startWorkout: routeName => NativeWearWorkout.startWorkout(routeName),
+      stopWorkout: () => NativeWearWorkout.stopWorkout(),
+      onTick: listener => subscribeToNativeEvent(NativeWearWorkout.onTick, listener),
+      isBatterySaverEnabled: () => NativeWearWorkout.isBatterySaverEnabled(),
+    },
     haptics,
     display: {
       onAmbientChange: listener =>

@@ -6,7 +6,7 @@ import { useWatchRuntime } from './useWatchRuntime';
 
 const MS_PER_SECOND = 1000;
 
-/** While `isEnabled`, keeps the displayed time running between sensor events. */
+/** While `isEnabled`, keeps the displayed time running between native events. */
 export function useTimerTicks(isEnabled: boolean): void {
   const { recorder, clock } = useWatchRuntime();
   const isTicking = useIsForeground() && isEnabled;

@@ -89,7 +89,7 @@ export class RecordingVectorRunner {
       emitHeartRate(this.watch, step.heartRate, step.ageS);
     } else if (step.noFixS !== undefined) {
       clock.advanceTime(step.noFixS * 1000);
-      this.runtime.recorder.advanceTime();
+      this.watch.workoutService.emitTick();
     } else if (step.shiftWallClockS !== undefined) {
       clock.setEpochMs(clock.getEpochMs() + step.shiftWallClockS * 1000);
     } else if (step.restartAfterS !== undefined) {
