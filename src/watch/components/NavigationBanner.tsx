@@ -75,7 +75,7 @@ export function NavigationBanner({
         <WatchText
           variant="label"
           color={captionColor}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           numberOfLines={kind === 'turn' || kind === 'marker' ? 2 : 1}
           style={styles.caption}
         >

@@ -3,16 +3,18 @@ import { FIX_TIMEOUT_S } from '../../domain/guidance/thresholds';
 import { isFixAccurate } from '../../domain/recording/locationFix';
 import type { Unsubscribe } from '../../services/Emitter';
 import { useIsForeground } from './useIsForeground';
+import { useIsIdle } from './useIsIdle';
 import { useWatchRuntime } from './useWatchRuntime';
 
 /** Runs the receiver before a session. Returns true while it has a recent, accurate fix. */
 export function useGpsWarmUp(): boolean {
   const { sensors, clock } = useWatchRuntime();
   const isForeground = useIsForeground();
+  const isIdle = useIsIdle();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (!isForeground) {
+    if (!isForeground || isIdle) {
       return undefined;
     }
     let cancelTimeout: Unsubscribe | undefined;
@@ -31,7 +33,7 @@ export function useGpsWarmUp(): boolean {
       cancelTimeout?.();
       setIsReady(false);
     };
-  }, [clock, isForeground, sensors]);
+  }, [clock, isForeground, isIdle, sensors]);
 
   return isReady;
 }

@@ -77,7 +77,7 @@ export function StartScreen({ route, onBack }: StartScreenProps): ReactElement {
         >
           {route.name}
         </WatchText>
-        <WatchText color="mutedText" aria-live="polite">
+        <WatchText color="mutedText" accessibilityLiveRegion="polite">
           {joinDetails(formatter.formatDistance(route.totalDistanceM).text, '')}
           <WatchText color={isGpsReady ? 'accentText' : 'warningText'}>
             {t(
