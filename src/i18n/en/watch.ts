@@ -73,7 +73,7 @@ export const watch = {
   },
   summary: {
     title: 'Summary',
-    newBest: 'New best',
+    newBest: 'New best {{routeTime}}',
     averageHeartRate: 'avg bpm',
     startTime: 'Started',
     endTime: 'Ended',
@@ -88,7 +88,7 @@ export const watch = {
   messages: {
     locationOff: {
       title: 'Location is off',
-      message: 'Waylark needs your location to guide you and record.',
+      message: 'Waylark needs your location to guide you.',
     },
     batterySaver: {
       title: 'Battery Saver is on',

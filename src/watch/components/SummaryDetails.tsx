@@ -35,7 +35,7 @@ export function SummaryDetails({
           <Pill
             tone="accent"
             icon={Trophy}
-            label={t('watch.summary.newBest')}
+            label={t('watch.summary.newBest', { routeTime: summary.routeTime })}
           />
         ) : (
           <WatchText variant="title" role="heading">

@@ -19,6 +19,7 @@ export interface SummaryRow {
 export interface SummaryContent {
   isTooShort: boolean;
   isNewBest: boolean;
+  routeTime: string;
   duration: string;
   distance: Quantity;
   averageHeartRate: Quantity;
@@ -37,6 +38,7 @@ export function selectSummaryContent(
   return {
     isTooShort: isSessionTooShort(session),
     isNewBest: isNewBest(session.routeDurationS, snapshot.bestProgressProfile),
+    routeTime: formatRouteTime(formats, session),
     duration,
     distance,
     averageHeartRate: formats.formatter.formatHeartRate(session.avgHr),
@@ -45,11 +47,18 @@ export function selectSummaryContent(
   };
 }
 
-function listSummaryRows(
-  { t, formatter }: TextFormats,
-  session: Session,
-): SummaryRow[] {
-  const { utcOffsetMinutes, routeDurationS, distanceM } = session;
+function formatRouteTime(
+  { t }: TextFormats,
+  { routeDurationS }: Session,
+): string {
+  return routeDurationS === null
+    ? t('watch.summary.partial')
+    : formatDuration(routeDurationS);
+}
+
+function listSummaryRows(formats: TextFormats, session: Session): SummaryRow[] {
+  const { t, formatter } = formats;
+  const { utcOffsetMinutes, distanceM } = session;
   const formatTime = (timestamp: string): string =>
     formatLocalTime({ timestamp, utcOffsetMinutes }, 'time');
   const pace = formatter.formatPace({
@@ -61,10 +70,7 @@ function listSummaryRows(
     { label: t('watch.summary.endTime'), value: formatTime(session.endAt) },
     {
       label: t('watch.summary.routeTime'),
-      value:
-        routeDurationS === null
-          ? t('watch.summary.partial')
-          : formatDuration(routeDurationS),
+      value: formatRouteTime(formats, session),
     },
     { label: t('watch.summary.pace'), value: pace.text },
   ];

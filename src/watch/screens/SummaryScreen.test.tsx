@@ -40,17 +40,17 @@ it('shows the statistics of the session', async () => {
   expect(screen.getByLabelText(/^Ended 0?7:02/)).toBeOnTheScreen();
 });
 
-it('shows New best after beating the best time', async () => {
+it('shows New best with the route time after beating the best time', async () => {
   await recordSession(600, { bestProgressProfile: [0, 150] });
 
-  expect(screen.getByText('New best')).toBeOnTheScreen();
+  expect(screen.getByText('New best 1:55')).toBeOnTheScreen();
 });
 
 it('labels a shorter session Partial and not New best', async () => {
   await recordSession(300, { bestProgressProfile: [0, 150] });
 
   expect(screen.getByLabelText('Route time Partial')).toBeOnTheScreen();
-  expect(screen.queryByText('New best')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/New best/)).not.toBeOnTheScreen();
 });
 
 it('counts a saved session as waiting while the phone is away', async () => {
