@@ -33,6 +33,16 @@ it('codes a value against the previous non-null value', () => {
   expect(encodeTrack(track).hr).toEqual([150, null, -2]);
 });
 
+it('rounds accuracy to whole meters', () => {
+  const track = createTrack(session, 2, index => ({
+    accuracyM: [4.4, 4.5][index],
+  }));
+
+  const decodedTrack = decodeTrack(encodeTrack(track), session.id);
+
+  expect(decodedTrack.map(point => point.accuracyM)).toEqual([4, 5]);
+});
+
 it.each([
   ['columns of different lengths', { hr: [150] }],
   ['a column that is not an array', { latE7: null }],

@@ -20,12 +20,12 @@ export interface TrackColumns {
   latE7: number[];
   lngE7: number[];
   elevationDm: (number | null)[];
-  accuracyDm: number[];
+  accuracyM: number[];
   hr: (number | null)[];
   segmentRuns: SegmentRun[];
 }
 
-/** Rounds positions to 7 decimals, and elevation and accuracy to 0.1 m. */
+/** Rounds positions to 7 decimals, elevation to 0.1 m and accuracy to 1 m. */
 export function encodeTrack(track: readonly TrackPoint[]): TrackColumns {
   return {
     timeDriftMs: encodeDeltas(
@@ -46,9 +46,9 @@ export function encodeTrack(track: readonly TrackPoint[]): TrackColumns {
       track.map(point => point.elevationM),
       DECIMETERS_PER_METER,
     ),
-    accuracyDm: encodeDeltas(
+    accuracyM: encodeDeltas(
       track.map(point => point.accuracyM),
-      DECIMETERS_PER_METER,
+      1,
     ),
     hr: encodeDeltas(
       track.map(point => point.hr),
@@ -66,7 +66,7 @@ export function decodeTrack(
   const lats = decodeDeltas(columns.latE7, UNITS_PER_DEGREE);
   const lngs = decodeDeltas(columns.lngE7, UNITS_PER_DEGREE);
   const elevationsM = decodeDeltas(columns.elevationDm, DECIMETERS_PER_METER);
-  const accuraciesM = decodeDeltas(columns.accuracyDm, DECIMETERS_PER_METER);
+  const accuraciesM = decodeDeltas(columns.accuracyM, 1);
   const heartRates = decodeDeltas(columns.hr, 1);
   const segmentIndexes = decodeSegmentRuns(columns.segmentRuns);
 

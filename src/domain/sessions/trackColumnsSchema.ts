@@ -21,7 +21,7 @@ export const trackColumnsSchema: z.ZodType<TrackColumns> = z
     latE7: columnSchema.refine(deltas => areSumsWithin(deltas, 90e7)),
     lngE7: columnSchema.refine(deltas => areSumsWithin(deltas, 180e7)),
     elevationDm: nullableColumnSchema,
-    accuracyDm: columnSchema,
+    accuracyM: columnSchema,
     hr: nullableColumnSchema,
     segmentRuns: z.array(
       z.object({

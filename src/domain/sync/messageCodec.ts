@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, routeSchema, timestampSchema } from '../routes/routeSchema';
+import { idSchema, timestampSchema } from '../routes/routeSchema';
 import {
   progressProfileSchema,
   sessionSchema,
@@ -9,6 +9,7 @@ import { trackColumnsSchema } from '../sessions/trackColumnsSchema';
 import { DISTANCE_UNITS } from '../units/distance';
 import { MalformedMessageError } from './linkErrors';
 import type { WatchMessage } from './messages';
+import { encodeRoute, wireRouteSchema } from './wireRoute';
 
 const envelopeSchema = z.object({
   messageId: idSchema,
@@ -19,7 +20,7 @@ const sessionTransferSchema = envelopeSchema
   .extend({
     type: z.literal('session.transfer'),
     session: sessionSchema,
-    route: routeSchema,
+    route: wireRouteSchema,
     track: trackColumnsSchema,
   })
   .refine(
@@ -31,7 +32,7 @@ const sessionTransferSchema = envelopeSchema
 const wireMessageSchema = z.discriminatedUnion('type', [
   envelopeSchema.extend({
     type: z.literal('route.upsert'),
-    route: routeSchema,
+    route: wireRouteSchema,
     bestProgressProfile: progressProfileSchema.nullable(),
   }),
   envelopeSchema.extend({ type: z.literal('route.delete'), id: idSchema }),
@@ -57,11 +58,18 @@ const wireMessageSchema = z.discriminatedUnion('type', [
 ]);
 
 export function encodeMessage(message: WatchMessage): string {
-  return JSON.stringify(
-    message.type === 'session.transfer'
-      ? { ...message, track: encodeTrack(message.track) }
-      : message,
-  );
+  switch (message.type) {
+    case 'route.upsert':
+      return JSON.stringify({ ...message, route: encodeRoute(message.route) });
+    case 'session.transfer':
+      return JSON.stringify({
+        ...message,
+        route: encodeRoute(message.route),
+        track: encodeTrack(message.track),
+      });
+    default:
+      return JSON.stringify(message);
+  }
 }
 
 /** Throws `MalformedMessageError` unless `json` is a valid message. */
