@@ -96,7 +96,12 @@ function* simplifyToFit(
     const toleranceM = Math.floor(
       (insufficientToleranceM + fit.toleranceM) / 2,
     );
-    const points = yield* simplifyPath(finestPoints, toleranceM);
+    // A lower tolerance keeps the points of `fit`, so only the spans between them are searched.
+    const points = yield* simplifyPath(
+      finestPoints,
+      toleranceM,
+      new Set(fit.points),
+    );
     if (countRoutes(points) <= routeCount) {
       fit = { points, toleranceM };
     } else {

@@ -15,6 +15,14 @@ it('keeps a point beyond the tolerance', () => {
   expect(runAllSteps(simplifyPath(line, 3))).toEqual(line);
 });
 
+it('keeps a required point within the tolerance', () => {
+  const line = createLinePoints([0, 0], [100, 0], [200, 0], [300, 0]);
+
+  const points = runAllSteps(simplifyPath(line, 3, new Set([line[2]])));
+
+  expect(points).toEqual([line[0], line[2], line[3]]);
+});
+
 it('keeps every turnaround of repeats on one straight line', () => {
   const line = createLinePoints(
     [0, 0],

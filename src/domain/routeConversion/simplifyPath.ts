@@ -18,10 +18,14 @@ interface Vertex {
   index: number;
 }
 
-/** Removes points within `toleranceM` of the remaining line, except turnarounds, summits and dips. */
+/**
+ * Removes points within `toleranceM` of the remaining line, except turnarounds, summits, dips and
+ * `requiredPoints`.
+ */
 export function* simplifyPath<Point extends PathPoint>(
   line: readonly Point[],
   toleranceM: number,
+  requiredPoints: ReadonlySet<Point> = new Set(),
 ): Steps<Point[]> {
   const keptPoints = [line[0]];
   for (
@@ -40,12 +44,29 @@ export function* simplifyPath<Point extends PathPoint>(
         index,
       };
     });
-    for (const { index } of simplifySpan(vertices, toleranceM)) {
-      keptPoints.push(batch[index]);
-    }
+    const keptVertices = splitSpan(vertices, ({ index }) =>
+      requiredPoints.has(batch[index]),
+    ).flatMap(span => simplifySpan(span, toleranceM));
+    keptPoints.push(...keptVertices.map(({ index }) => batch[index]));
     yield;
   }
   return keptPoints;
+}
+
+/** A boundary is the last vertex of one span and the first of the next. */
+function splitSpan(
+  vertices: Vertex[],
+  isBoundary: (vertex: Vertex) => boolean,
+): Vertex[][] {
+  const spans: Vertex[][] = [];
+  let startIndex = 0;
+  for (let endIndex = 1; endIndex < vertices.length; endIndex += 1) {
+    if (endIndex === vertices.length - 1 || isBoundary(vertices[endIndex])) {
+      spans.push(vertices.slice(startIndex, endIndex + 1));
+      startIndex = endIndex;
+    }
+  }
+  return spans;
 }
 
 /**
@@ -53,6 +74,9 @@ export function* simplifyPath<Point extends PathPoint>(
  * climb, since every repeat lies on the same line, so each leg is divided where it reverses.
  */
 function simplifySpan(span: Vertex[], toleranceM: number): Vertex[] {
+  if (span.length === 2) {
+    return [span[1]];
+  }
   // simplify-js returns a subset of the objects that it was given.
   const corners = simplify(span, toleranceM, true) as Vertex[];
   const indexOffset = span[0].index;
