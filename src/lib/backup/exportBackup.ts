@@ -13,44 +13,50 @@ import type { Route } from '../../domain/routes/types';
 import { formatIsoDate } from '../../domain/units/localTime';
 import type { ShareOutcome } from '../../services/ShareSheet';
 import type { SqlExecutor } from '../../services/SqlConnection';
+import { shareTextFile, type AppendText } from '../files/shareTextFile';
 import { getDeviceLocalTime } from '../getDeviceLocalTime';
 import type { PhoneRuntime } from '../phoneRuntime';
 import { throwIfAborted, type TaskControls } from '../tasks/taskControls';
 
 /** Writes all routes, sessions and settings to one file, and opens the share sheet on it. */
-export async function exportBackup(
+export function exportBackup(
   runtime: PhoneRuntime,
-  { signal, onProgress }: TaskControls = {},
+  controls: TaskControls = {},
 ): Promise<ShareOutcome> {
-  const { clock, database, fileSystem, shareSheet } = runtime;
-  const localTime = getDeviceLocalTime(clock);
+  const localTime = getDeviceLocalTime(runtime.clock);
+  return shareTextFile(runtime, {
+    fileName: `waylark-backup_${formatIsoDate(localTime)}.jsonl`,
+    mimeType: 'application/octet-stream',
+    writeContent: appendText =>
+      writeBackup(runtime.database, localTime.timestamp, appendText, controls),
+  });
+}
+
+async function writeBackup(
+  database: SqlExecutor,
+  createdAt: string,
+  appendText: AppendText,
+  { signal, onProgress }: TaskControls,
+): Promise<void> {
   const { routeCount, sessionCount } = await countRecords(database);
   const encoder = new BackupEncoder();
-  const uri = await fileSystem.writeCacheFile(
-    `waylark-backup_${formatIsoDate(localTime)}.jsonl`,
-    encoder.encodeHeader(localTime.timestamp, await readSettings(database)),
-  );
 
   let writtenCount = 0;
   async function appendRecord(record: BackupRecord): Promise<void> {
     throwIfAborted(signal);
-    await fileSystem.appendText(uri, encoder.encodeRecord(record));
+    await appendText(encoder.encodeRecord(record));
     if (record.type !== 'routeCopy') {
       writtenCount += 1;
       onProgress?.(Math.min(1, writtenCount / (routeCount + sessionCount)));
     }
   }
 
-  try {
-    for (const routeId of await listRouteIds(database)) {
-      await readRouteRecords(database, routeId, appendRecord);
-    }
-    await fileSystem.appendText(uri, encoder.encodeEnd());
-  } catch (error) {
-    await fileSystem.deleteFile(uri);
-    throw error;
+  const settings = await readSettings(database);
+  await appendText(encoder.encodeHeader(createdAt, settings));
+  for (const routeId of await listRouteIds(database)) {
+    await readRouteRecords(database, routeId, appendRecord);
   }
-  return shareSheet.shareFile({ uri, mimeType: 'application/octet-stream' });
+  await appendText(encoder.encodeEnd());
 }
 
 /** Holds one session in memory at a time, and skips anything that is deleted meanwhile. */
@@ -67,6 +73,7 @@ async function readRouteRecords(
 
   let routeCopy: Route | null = null;
   for (const sessionId of await listSessionIds(database, routeId)) {
+    // The track is read first, so a session that still exists afterward had all its blocks.
     const trackBlocks = await readTrackBlocks(database, sessionId);
     const session = await findSession(database, sessionId);
     if (session && session.routeVersion !== routeCopy?.updatedAt) {

@@ -1,23 +1,21 @@
+import { shareTextFile } from '../files/shareTextFile';
 import type { PhoneRuntime } from '../phoneRuntime';
+import type { DiagnosticsEntry } from './DiagnosticsLog';
 
-const FILE_NAME = 'waylark-diagnostics.txt';
+export async function shareDiagnostics(runtime: PhoneRuntime): Promise<void> {
+  const lines = [
+    `Waylark ${runtime.appVersion}`,
+    ...runtime.diagnostics.getEntries().map(formatEntry),
+  ];
+  await shareTextFile(runtime, {
+    fileName: 'waylark-diagnostics.txt',
+    mimeType: 'text/plain',
+    writeContent: appendText => appendText(`${lines.join('\n')}\n`),
+  });
+}
 
-export async function shareDiagnostics({
-  appVersion,
-  diagnostics,
-  fileSystem,
-  shareSheet,
-}: PhoneRuntime): Promise<void> {
-  const lines = diagnostics
-    .getEntries()
-    .map(({ loggedAt, event, cause }) =>
-      cause === null
-        ? `${loggedAt} ${event}`
-        : `${loggedAt} ${event} (${cause})`,
-    );
-  const uri = await fileSystem.writeCacheFile(
-    FILE_NAME,
-    [`Waylark ${appVersion}`, ...lines, ''].join('\n'),
-  );
-  await shareSheet.shareFile({ uri, mimeType: 'text/plain' });
+function formatEntry({ loggedAt, event, cause }: DiagnosticsEntry): string {
+  return cause === null
+    ? `${loggedAt} ${event}`
+    : `${loggedAt} ${event} (${cause})`;
 }

@@ -67,3 +67,15 @@ it('shares nothing when the file cannot be written', async () => {
   await expect(exportSession(runtime, session)).rejects.toThrow('ENOSPC');
   expect(phone.shareSheet.sharedFiles).toEqual([]);
 });
+
+it('leaves no partial file when the disk fills', async () => {
+  const { phone, runtime, session } = await startPhoneWithSession();
+  jest
+    .spyOn(phone.fileSystem, 'appendText')
+    .mockResolvedValueOnce()
+    .mockRejectedValue(new Error('ENOSPC'));
+
+  await Promise.allSettled([exportSession(runtime, session)]);
+
+  expect(phone.fileSystem.listUris()).toEqual([]);
+});
