@@ -2,10 +2,7 @@
 # Tests ios/WatchCore, then checks the syntax of the Swift that needs Apple's SDK and the format
 # of all of it. Arguments go to `swift test`, for example `--filter SyncTests`.
 set -euo pipefail
-
-script_path=${BASH_SOURCE[0]}
-[[ $script_path == */* ]] || script_path=./$script_path
-cd "${script_path%/*}/.."
+cd "$(dirname "$0")/.."
 
 if ! command -v swift >/dev/null; then
   echo 'swift is not on PATH. Swift 6.0 or later is required.' >&2

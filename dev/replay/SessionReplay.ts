@@ -2,6 +2,7 @@ import { findSession } from '../../src/database/phone/sessionRepository';
 import { readTrack } from '../../src/database/trackRepository';
 import { getFileNameStem } from '../../src/domain/gpx/gpxFileName';
 import type { GpxDocument } from '../../src/domain/gpx/types';
+import { isMarker } from '../../src/domain/routes/routePath';
 import type { Route } from '../../src/domain/routes/types';
 import type { Session } from '../../src/domain/sessions/types';
 import { exportSession } from '../../src/lib/gpx/exportSession';
@@ -150,6 +151,6 @@ function buildRouteReport({
   loop,
   totalDistanceM,
 }: Route): RouteReport {
-  const markerCount = points.filter(point => point.kind === 'marker').length;
+  const markerCount = points.filter(isMarker).length;
   return { name, pointCount: points.length, markerCount, loop, totalDistanceM };
 }

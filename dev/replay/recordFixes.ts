@@ -3,6 +3,7 @@ import { selectProgressDistanceM } from '../../src/domain/guidance/guidanceSelec
 import type { GuidanceEvent } from '../../src/domain/guidance/types';
 import type { RecordingController } from '../../src/lib/recording/RecordingController';
 import type { TestWatch } from '../../test/createTestWatch';
+import { emitFix, emitHeartRate } from '../../test/simulation/watchMovement';
 
 const FIX_ACCURACY_M = 5;
 const UTC_OFFSET_SUFFIX = /(Z|[+-]\d\d:?\d\d)$/i;
@@ -71,7 +72,7 @@ export async function recordFixes({
       advanceClockTo(watch, fixes[0].epochMs);
       await recorder.resumeSession();
     }
-    fixes.forEach(fix => emitFix(watch, fix));
+    fixes.forEach(fix => replayFix(watch, fix));
   }
   await recorder.endSession();
   return events;
@@ -81,22 +82,13 @@ function advanceClockTo({ clock }: TestWatch, epochMs: number): void {
   clock.advanceTime(Math.max(0, epochMs - clock.getEpochMs()));
 }
 
-function emitFix(
-  watch: TestWatch,
-  { lat, lng, elevationM, hr, epochMs }: TimedFix,
-): void {
-  const { clock, sensors } = watch;
+function replayFix(watch: TestWatch, fix: TimedFix): void {
+  const { elevationM, hr, epochMs } = fix;
   advanceClockTo(watch, epochMs);
   // A fix that is out of order keeps its own time, so the recorder's rules apply to it.
-  const monotonicMs = clock.getMonotonicMs() + epochMs - clock.getEpochMs();
+  const ageS = (watch.clock.getEpochMs() - epochMs) / 1000;
   if (hr !== null) {
-    sensors.heartRate.emitSample({ bpm: hr, monotonicMs });
+    emitHeartRate(watch, hr, ageS);
   }
-  sensors.location.emitSample({
-    lat,
-    lng,
-    elevationM,
-    accuracyM: FIX_ACCURACY_M,
-    monotonicMs,
-  });
+  emitFix(watch, fix, { accuracyM: FIX_ACCURACY_M, ageS, elevationM });
 }

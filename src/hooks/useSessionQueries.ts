@@ -3,10 +3,8 @@ import { useRuntime } from '../context/RuntimeContext';
 import type { LatLng } from '../domain/geometry/types';
 import type { Comparison } from '../domain/sessions/comparison';
 import type { Session } from '../domain/sessions/types';
-import {
-  loadComparedTracks,
-  loadComparison,
-} from '../lib/sessions/loadComparison';
+import { loadComparedTracks } from '../lib/sessions/loadComparedTracks';
+import { loadComparison } from '../lib/sessions/loadComparison';
 import {
   loadSessionDetail,
   type SessionDetail,

@@ -6,7 +6,6 @@ import {
 } from '../domain/routes/routeEditing';
 import {
   createRouteDraftStore,
-  MAX_UNDO_STEP_COUNT,
   selectDraft,
   selectLiveGeometry,
 } from './routeDraftStore';
@@ -73,14 +72,14 @@ it('adds no undo step for an edit that changes nothing', () => {
   expect(store.getState().undoStack).toEqual([]);
 });
 
-it('limits the number of undo steps', () => {
+it('keeps at most 500 undo steps', () => {
   const store = createRouteDraftStore(route);
 
-  for (let index = 0; index <= MAX_UNDO_STEP_COUNT; index += 1) {
+  for (let index = 0; index < 501; index += 1) {
     store.getState().commitEdit(toggleLoop);
   }
 
-  expect(store.getState().undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
+  expect(store.getState().undoStack).toHaveLength(500);
 });
 
 it('shows a previewed edit without putting it in the draft', () => {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { RouteDraft, RouteGeometry } from '../domain/routes/types';
 
-export const MAX_UNDO_STEP_COUNT = 500;
+const MAX_UNDO_STEP_COUNT = 500;
 
 type GeometryEdit = (geometry: RouteGeometry) => RouteGeometry;
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { MAX_COMPARED_SESSION_COUNT } from '../domain/sessions/comparison';
 
-export interface SessionSelectionState {
+interface SessionSelectionState {
   selectedIds: string[];
   /** Returns false, and changes nothing, when selecting `sessionId` would exceed the limit. */
   toggleSession: (sessionId: string) => boolean;

@@ -4,6 +4,7 @@ import { getFileNameStem } from '../../src/domain/gpx/gpxFileName';
 import { readGpxFile } from '../../src/lib/gpx/readGpxFile';
 import { FakeFileSystem } from '../fakes/FakeFileSystem';
 import { buildDefaultDrafts } from '../importGpx';
+import { parseTable } from './parseTable';
 
 /** Holds gpx/ and gpx-schemas/. The files have their own licenses and stay outside the repository. */
 const CORPUS_DIRECTORY = path.resolve(
@@ -36,22 +37,15 @@ export function describeCorpus(title: string, defineTests: () => void) {
 
 /** The reference figures of each file. */
 export function readManifest() {
-  const [columnNames, ...rows] = readFileSync(MANIFEST_PATH, 'utf8')
-    .trimEnd()
-    .split('\n')
-    .map(line => line.split('\t'));
-  return rows.map(cells => {
-    const getCell = (name: string) => cells[columnNames.indexOf(name)];
-    return {
-      fileName: getCell('file'),
-      trackPointCount: Number(getCell('trkpt_count')),
-      routePointCount: Number(getCell('rtept_count')),
-      waypointCount: Number(getCell('wpt_count')),
-      lengthM: Number(getCell('length_m')),
-      medianIntervalS: Number(getCell('median_interval_s')) || null,
-      hasHeartRate: getCell('has_heart_rate') === 'yes',
-    };
-  });
+  return parseTable(readFileSync(MANIFEST_PATH, 'utf8'), '\t').map(row => ({
+    fileName: row.file,
+    trackPointCount: Number(row.trkpt_count),
+    routePointCount: Number(row.rtept_count),
+    waypointCount: Number(row.wpt_count),
+    lengthM: Number(row.length_m),
+    medianIntervalS: Number(row.median_interval_s) || null,
+    hasHeartRate: row.has_heart_rate === 'yes',
+  }));
 }
 
 export function readCorpusDocument(fileName: string) {

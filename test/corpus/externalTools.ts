@@ -1,5 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { GPX_SCHEMA_PATH } from './corpus';
+import { parseTable } from './parseTable';
 
 /** What xmllint reports for valid standard input. */
 export const VALID_SCHEMA_REPORT = '- validates';
@@ -23,21 +24,15 @@ export function readTrackWithGpsbabel(gpxText: string) {
     ['-t', '-i', 'gpx', '-f', '-', '-o', 'unicsv,prec=7,utc=0', '-F', '-'],
     { input: gpxText, encoding: 'utf8' },
   );
-  const [columnNames, ...rows] = csvText
-    .trim()
-    .split(/\r?\n/)
-    .map(line => line.split(','));
+  return parseTable(csvText, ',').map(row => ({
+    lat: parseNumber(row.Latitude),
+    lng: parseNumber(row.Longitude),
+    elevationM: parseNumber(row.Altitude),
+    hr: parseNumber(row.Heartrate),
+    t: new Date(`${row.Date} ${row.Time} UTC`).toISOString(),
+  }));
+}
 
-  return rows.map(cells => {
-    const getCell = (name: string) => cells[columnNames.indexOf(name)];
-    const getNumber = (name: string) =>
-      getCell(name) ? Number(getCell(name)) : null;
-    return {
-      lat: getNumber('Latitude'),
-      lng: getNumber('Longitude'),
-      elevationM: getNumber('Altitude'),
-      hr: getNumber('Heartrate'),
-      t: new Date(`${getCell('Date')} ${getCell('Time')} UTC`).toISOString(),
-    };
-  });
+function parseNumber(cell: string | undefined) {
+  return cell ? Number(cell) : null;
 }

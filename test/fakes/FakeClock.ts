@@ -39,14 +39,12 @@ export class FakeClock implements Clock {
   /** Moves both clocks and fires the timeouts that become due, in order. */
   advanceTime(durationMs: number) {
     const endMs = this.monotonicMs + durationMs;
-    for (
-      let timeout = this.findNextTimeout(endMs);
-      timeout;
-      timeout = this.findNextTimeout(endMs)
-    ) {
+    let timeout = this.findNextTimeout(endMs);
+    while (timeout !== undefined) {
       this.timeouts.delete(timeout);
       this.monotonicMs = timeout.dueMs;
       timeout.callback();
+      timeout = this.findNextTimeout(endMs);
     }
     this.monotonicMs = endMs;
   }

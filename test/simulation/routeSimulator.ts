@@ -6,15 +6,14 @@ import { createGpsNoise } from './gpsNoise';
 /** Keeps rounding error in a line's length from adding one more fix. */
 const STEP_COUNT_TOLERANCE = 0.05;
 
-export interface LineSampler {
+interface LineSampler {
   lengthM: number;
   /** `distanceM` is clamped to the line. */
   getPosition: (distanceM: number) => LatLng;
 }
 
-export interface MovementOptions {
+interface MovementOptions {
   speedMps: number;
-  intervalS?: number;
   /** Standard deviation of the GPS error on each axis. */
   noiseM?: number;
   seed?: number;
@@ -43,17 +42,16 @@ export function createLineSampler(line: readonly LatLng[]): LineSampler {
   return { lengthM, getPosition };
 }
 
-/** Fixes at a constant speed, the first at the start of `line` and the last at its end. */
+/** One fix a second at a constant speed, from the start of `line` to its end. */
 export function simulateMovement(
   line: readonly LatLng[],
-  { speedMps, intervalS = 1, noiseM = 0, seed = 1 }: MovementOptions,
+  { speedMps, noiseM = 0, seed = 1 }: MovementOptions,
 ): SimulatedFix[] {
   const { lengthM, getPosition } = createLineSampler(line);
   const addNoise = createGpsNoise(noiseM, seed);
-  const stepDistanceM = speedMps * intervalS;
-  const stepCount = Math.ceil(lengthM / stepDistanceM - STEP_COUNT_TOLERANCE);
-  return Array.from({ length: stepCount + 1 }, (_, index) => ({
-    ...addNoise(getPosition(index * stepDistanceM)),
-    elapsedTimeS: index * intervalS,
+  const stepCount = Math.ceil(lengthM / speedMps - STEP_COUNT_TOLERANCE);
+  return Array.from({ length: stepCount + 1 }, (_, elapsedTimeS) => ({
+    ...addNoise(getPosition(elapsedTimeS * speedMps)),
+    elapsedTimeS,
   }));
 }

@@ -2,16 +2,22 @@ import type { LatLng } from '../../src/domain/geometry/types';
 import type { TestWatch } from '../createTestWatch';
 import { simulateMovement, type SimulatedFix } from './routeSimulator';
 
+interface FixOptions {
+  accuracyM?: number;
+  ageS?: number;
+  elevationM?: number | null;
+}
+
 /** Reports `position` as measured `ageS` before the watch's current time. */
 export function emitFix(
   { sensors, clock }: TestWatch,
   { lat, lng }: LatLng,
-  { accuracyM = 5, ageS = 0 } = {},
+  { accuracyM = 5, ageS = 0, elevationM = 20 }: FixOptions = {},
 ) {
   sensors.location.emitSample({
     lat,
     lng,
-    elevationM: 20,
+    elevationM,
     accuracyM,
     monotonicMs: clock.getMonotonicMs() - ageS * 1000,
   });
@@ -28,7 +34,10 @@ export function emitHeartRate(
   });
 }
 
-/** sql.js settles in microtasks, so every started write has finished by the next task. */
+/**
+ * sql.js settles in microtasks, so every started write has finished by the next task.
+ * Unlike `waitForSync`, it works with fake timers, but not in a browser.
+ */
 export function waitForWrites() {
   return new Promise<void>(resolve => setImmediate(() => resolve()));
 }

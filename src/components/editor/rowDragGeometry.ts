@@ -1,3 +1,4 @@
+import { clamp } from '../../domain/geometry/clamp';
 import { POINT_ROW_HEIGHT } from './editorMetrics';
 
 /** The list scrolls once the dragged row is this close to its top or bottom edge. */
@@ -55,9 +56,4 @@ export function getAutoScrollOffset(
     MAX_AUTO_SCROLL_STEP,
   );
   return clamp(scrollOffset + step, 0, rowCount * POINT_ROW_HEIGHT - height);
-}
-
-/** Returns `min` when `max` is less than `min`. */
-function clamp(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
 }

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { projectToMap, unprojectFromMap, unwrapLine } from './mercator';
 import type { LatLng, MapRegion, MapSize } from './types';
 
@@ -26,7 +27,7 @@ export function computeFitRegion(
   };
   return {
     ...unprojectFromMap(center, 0),
-    zoom: Math.max(0, Math.min(MAX_FIT_ZOOM, Math.log2(scale))),
+    zoom: clamp(Math.log2(scale), 0, MAX_FIT_ZOOM),
   };
 }
 

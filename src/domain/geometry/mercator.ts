@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE, wrapAngleDeg } from './angles';
+import { clamp } from './clamp';
 import type { LatLng } from './types';
 
 const WORLD_SIZE_AT_ZOOM_0 = 256;
@@ -16,7 +17,7 @@ function getWorldSize(zoom: number): number {
 }
 
 export function projectToMap({ lat, lng }: LatLng, zoom: number): MapPoint {
-  const clampedLat = Math.max(-MAX_LAT, Math.min(MAX_LAT, lat));
+  const clampedLat = clamp(lat, -MAX_LAT, MAX_LAT);
   const northing = Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE));
   const worldSize = getWorldSize(zoom);
   return {

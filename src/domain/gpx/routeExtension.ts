@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { computeDistanceM } from '../geometry/distance';
 import type { LatLng } from '../geometry/types';
 import type { ExactSource, PointContent } from '../routeConversion/types';
+import { getPathLine, isMarker } from '../routes/routePath';
 import {
   MAX_POINT_LABEL_LENGTH,
   MAX_ROUTE_POINT_COUNT,
@@ -99,15 +100,13 @@ export function parseRouteExtension(document: GpxDocument): ExactSource | null {
 }
 
 function matchesStandardElements(
-  { points, loop }: ExactSource,
+  source: ExactSource,
   { trackSegments, waypoints }: GpxDocument,
 ): boolean {
-  const markers = points.filter(point => point.kind === 'marker');
-  const path = points.filter(point => point.kind !== 'marker');
-  const closingPoints = loop && path.length > 1 ? [path[0]] : [];
+  const markers = source.points.filter(isMarker);
   return (
     trackSegments.length === 1 &&
-    arePositionsEqual([...path, ...closingPoints], trackSegments[0].points) &&
+    arePositionsEqual(getPathLine(source), trackSegments[0].points) &&
     arePositionsEqual(markers, waypoints) &&
     markers.every(
       (marker, index) => getMarkerName(marker).trim() === waypoints[index].name,

@@ -14,13 +14,13 @@ export interface GpxPoint extends LatLng {
 }
 
 /** A `trkseg` with the name of its `trk`, or a `rte`. */
-export interface GpxSegment {
+interface GpxSegment {
   name: string | null;
   points: GpxPoint[];
 }
 
 /** The attributes of Waylark's `plannedRoute` extension and of its children, not validated. */
-export interface RouteExtensionElement {
+interface RouteExtensionElement {
   attributes: XmlAttributes;
   tags: XmlAttributes[];
   points: XmlAttributes[];

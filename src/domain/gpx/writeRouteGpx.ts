@@ -1,4 +1,4 @@
-import { getPathLine } from '../routes/routePath';
+import { getPathLine, isMarker } from '../routes/routePath';
 import type { Route } from '../routes/types';
 import { DOCUMENT_END, formatDocumentStart, formatPoint } from './gpxElements';
 import { formatRouteExtension, ROUTE_NAMESPACE } from './routeExtension';
@@ -9,7 +9,7 @@ export function writeRouteGpx(route: Route): string {
     formatDocumentStart({
       name: route.name,
       timestamp: route.updatedAt,
-      markers: route.points.filter(point => point.kind === 'marker'),
+      markers: route.points.filter(isMarker),
       extensionNamespace: ROUTE_NAMESPACE,
     }),
     formatRouteExtension(route),

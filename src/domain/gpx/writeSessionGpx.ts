@@ -1,3 +1,4 @@
+import { isMarker } from '../routes/routePath';
 import { splitTrackSegments } from '../sessions/trackSegments';
 import type { RecordedSession, TrackPoint } from '../sessions/types';
 import {
@@ -23,7 +24,7 @@ export function* writeSessionGpx({
   yield formatDocumentStart({
     name: route.name,
     timestamp: session.startAt,
-    markers: route.points.filter(point => point.kind === 'marker'),
+    markers: route.points.filter(isMarker),
     extensionNamespace: HEART_RATE_NAMESPACE,
   });
   for (const segment of splitTrackSegments(track)) {

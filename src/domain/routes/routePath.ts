@@ -1,12 +1,24 @@
 import { computeLineLengthM } from '../geometry/distance';
 import type { DraftPoint, RouteGeometry } from './types';
 
-export function isPathPoint({ kind }: DraftPoint): boolean {
+type PointWithKind = Pick<DraftPoint, 'kind'>;
+
+export function isMarker({ kind }: PointWithKind): boolean {
+  return kind === 'marker';
+}
+
+export function isPathPoint({ kind }: PointWithKind): boolean {
   return kind !== 'marker';
 }
 
 /** The checkpoints and waypoints in order. A loop repeats its first point at the end. */
-export function getPathLine({ points, loop }: RouteGeometry): DraftPoint[] {
+export function getPathLine<Point extends PointWithKind>({
+  points,
+  loop,
+}: {
+  points: readonly Point[];
+  loop: boolean;
+}): Point[] {
   const pathPoints = points.filter(isPathPoint);
   return loop && pathPoints.length > 1
     ? [...pathPoints, pathPoints[0]]

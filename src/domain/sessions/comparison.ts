@@ -12,7 +12,7 @@ export interface ComparedSession extends SessionWithRoute {
   index: number;
 }
 
-export interface TimeGapSeries extends ComparedSession {
+interface TimeGapSeries extends ComparedSession {
   samples: ChartSample[];
 }
 

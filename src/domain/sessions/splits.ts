@@ -6,7 +6,7 @@ import type { CheckpointSplit, SessionWithRoute } from './types';
 const DISTANCE_TOLERANCE_M = 1;
 
 /** The point of the path at which a split ends. */
-export interface SplitEnd {
+interface SplitEnd {
   pathIndex: number;
   pathDistanceM: number;
   label: string | null;

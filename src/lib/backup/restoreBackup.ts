@@ -23,7 +23,7 @@ import type { TaskControls } from '../tasks/taskControls';
 import { readBackup } from './readBackup';
 
 /** The counts are of the routes and sessions that were added or updated. */
-export interface RestoreResult extends RecordCounts {
+interface RestoreResult extends RecordCounts {
   settings: Settings;
 }
 
@@ -33,45 +33,54 @@ export async function restoreBackup(
   uri: string,
   controls: TaskControls = {},
 ): Promise<RestoreResult> {
-  const result = await runtime.database.runTransaction(async transaction => {
-    const counts = { routeCount: 0, sessionCount: 0 };
-    const changedRouteIds = new Set<string>();
-
-    async function mergeRecord(record: BackupRecord): Promise<void> {
-      if (record.type === 'routeCopy') {
-        await insertRouteCopy(transaction, record.route);
-      }
-      if (
-        record.type === 'route' &&
-        (await mergeRoute(transaction, record.route))
-      ) {
-        counts.routeCount += 1;
-        changedRouteIds.add(record.route.id);
-      }
-      if (
-        record.type === 'session' &&
-        (await mergeSession(transaction, record))
-      ) {
-        counts.sessionCount += 1;
-        changedRouteIds.add(record.session.routeId);
-      }
-    }
-
-    const header = await readBackup(runtime.fileSystem, uri, {
-      ...controls,
-      onRecord: mergeRecord,
-    });
-    for (const routeId of changedRouteIds) {
-      await queueRouteUpdate(transaction, runtime, routeId);
-    }
-    await queueSettingsUpdate(transaction, runtime);
-    return {
-      ...counts,
-      settings: await mergeSettings(transaction, header.settings),
-    };
-  });
+  const result = await runtime.database.runTransaction(transaction =>
+    mergeBackup(transaction, runtime, uri, controls),
+  );
   runtime.diagnostics.setEnabled(result.settings.diagnosticsEnabled);
   return result;
+}
+
+async function mergeBackup(
+  transaction: SqlExecutor,
+  runtime: PhoneRuntime,
+  uri: string,
+  controls: TaskControls,
+): Promise<RestoreResult> {
+  const counts = { routeCount: 0, sessionCount: 0 };
+  const changedRouteIds = new Set<string>();
+
+  async function mergeRecord(record: BackupRecord): Promise<void> {
+    if (record.type === 'routeCopy') {
+      await insertRouteCopy(transaction, record.route);
+    }
+    if (
+      record.type === 'route' &&
+      (await mergeRoute(transaction, record.route))
+    ) {
+      counts.routeCount += 1;
+      changedRouteIds.add(record.route.id);
+    }
+    if (
+      record.type === 'session' &&
+      (await mergeSession(transaction, record))
+    ) {
+      counts.sessionCount += 1;
+      changedRouteIds.add(record.session.routeId);
+    }
+  }
+
+  const header = await readBackup(runtime.fileSystem, uri, {
+    ...controls,
+    onRecord: mergeRecord,
+  });
+  for (const routeId of changedRouteIds) {
+    await queueRouteUpdate(transaction, runtime, routeId);
+  }
+  await queueSettingsUpdate(transaction, runtime);
+  return {
+    ...counts,
+    settings: await mergeSettings(transaction, header.settings),
+  };
 }
 
 /** Returns false when the phone already has this version of the route, or a newer one. */

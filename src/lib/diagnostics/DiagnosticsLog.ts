@@ -4,7 +4,7 @@ import type { Clock } from '../../services/Clock';
 import type { SqlExecutor } from '../../services/SqlConnection';
 import { describeError } from './describeError';
 
-export const MAX_LOG_ENTRY_COUNT = 200;
+const MAX_LOG_ENTRY_COUNT = 200;
 const PROPERTY_NAME = 'diagnosticsLog';
 
 export interface DiagnosticsEntry {

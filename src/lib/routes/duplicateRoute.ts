@@ -1,5 +1,5 @@
-import { MAX_ROUTE_NAME_LENGTH, type Route } from '../../domain/routes/types';
-import { countCodePoints, truncateText } from '../../domain/text/unicodeText';
+import { appendNameSuffix } from '../../domain/routeConversion/routeNames';
+import type { Route } from '../../domain/routes/types';
 import type { PhoneRuntime } from '../phoneRuntime';
 import { saveNewRoutes } from './saveRoute';
 
@@ -9,14 +9,10 @@ export async function duplicateRoute(
   route: Route,
   nameSuffix: string,
 ): Promise<Route> {
-  const baseName = truncateText(
-    route.name,
-    MAX_ROUTE_NAME_LENGTH - countCodePoints(nameSuffix),
-  );
   const [copy] = await saveNewRoutes(runtime, [
     {
       ...route,
-      name: baseName.trimEnd() + nameSuffix,
+      name: appendNameSuffix(route.name, nameSuffix),
       points: route.points.map(point => ({ ...point, id: runtime.createId() })),
     },
   ]);
