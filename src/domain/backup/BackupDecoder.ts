@@ -27,23 +27,22 @@ export class BackupDecoder {
   decodeText(text: string): BackupRecord[] {
     const lines = text.split('\n');
     lines[0] = this.pendingText + lines[0];
-    if (
-      this.header === null &&
-      !SIGNATURE.startsWith(lines[0].slice(0, SIGNATURE.length))
-    ) {
-      throw new BackupError(
-        'notBackup',
-        `the file must start with ${SIGNATURE}`,
-      );
-    }
     this.pendingText = lines.pop() ?? '';
-    return lines.flatMap(line => this.decodeLine(line.trim()));
+    const records = lines.flatMap(line => this.decodeLine(line.trim()));
+    // Another kind of file may have no line break, and must not be buffered whole.
+    if (this.header === null && !SIGNATURE.startsWith(this.pendingText)) {
+      assertSignature(this.pendingText);
+    }
+    return records;
   }
 
   /** Call it after the last text. The records are intact only if it returns. */
   finishDecoding(): BackupHeader {
-    this.decodeText('\n');
-    if (this.header === null || !this.hasEnded) {
+    if (this.header === null) {
+      throw this.createDamageError('the header is incomplete');
+    }
+    this.decodeLine(this.pendingText.trim());
+    if (!this.hasEnded) {
       throw this.createDamageError('the end record is missing');
     }
     return this.header;
@@ -79,6 +78,7 @@ export class BackupDecoder {
   }
 
   private parseHeader(line: string): BackupHeader {
+    assertSignature(line);
     const { version } = this.parseLine(line, backupVersionSchema);
     if (version > BACKUP_VERSION) {
       throw new BackupError(
@@ -117,5 +117,11 @@ export class BackupDecoder {
 
   private createDamageError(cause: string): BackupError {
     return new BackupError('damaged', `line ${this.lineNumber}: ${cause}`);
+  }
+}
+
+function assertSignature(firstLine: string): void {
+  if (!firstLine.startsWith(SIGNATURE)) {
+    throw new BackupError('notBackup', `the file must start with ${SIGNATURE}`);
   }
 }

@@ -82,6 +82,8 @@ it('refuses a newer version, whatever its other fields', async () => {
 
 it.each([
   ['a GPX file', '<gpx></gpx>'],
+  ['a GPX file with a leading line break', '\n<gpx></gpx>'],
+  ['an indented JSON file', '{\n  "type": "Feature"\n}\n'],
   ['a JPEG file', Uint8Array.of(0xff, 0xd8, 0xff)],
 ])('refuses %s as not a backup', async (_, content) => {
   await expect(inspectContent(content)).rejects.toMatchObject({
