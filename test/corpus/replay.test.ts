@@ -46,8 +46,12 @@ describeCorpus('replay:session', () => {
       expect(report.session?.distanceM).toBeLessThan(RUN_LENGTH_M * 1.005);
     });
 
-    it('records an average heart rate', () => {
-      expect(report.session?.avgHr).toBeGreaterThan(0);
+    it('averages the heart rates that gpsbabel reads', () => {
+      const points = readTrackWithGpsbabel(readFileSync(RUN_PATH, 'utf8'));
+      const bpms = points.flatMap(({ hr }) => hr ?? []);
+      const meanBpm = bpms.reduce((sum, bpm) => sum + bpm) / bpms.length;
+
+      expect(report.session?.avgHr).toBe(Math.round(meanBpm));
     });
 
     it('never reports offRoute', () => {
