@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { routeSchema, timestampSchema } from '../routes/routeSchema';
+import { routeSchema } from '../routes/routeSchema';
 import { sessionSchema } from '../sessions/sessionSchema';
 import { trackColumnsSchema } from '../sessions/trackColumnsSchema';
 import { THEME_PREFERENCES, type Settings } from '../settings/types';
 import { DISTANCE_UNITS } from '../units/distance';
+import { timestampSchema } from '../validation/fieldSchemas';
 
 // docs/data-formats.md specifies this format.
 

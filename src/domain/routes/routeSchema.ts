@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countCodePoints } from '../text/unicodeText';
+import { idSchema, timestampSchema } from '../validation/fieldSchemas';
 import {
   MAX_POINT_LABEL_LENGTH,
   MAX_TAG_COUNT,
@@ -7,9 +8,6 @@ import {
   type Route,
 } from './types';
 import { findRouteViolation } from './validateRoute';
-
-export const idSchema = z.string().min(1).max(64);
-export const timestampSchema = z.iso.datetime({ precision: 3 });
 
 const routePointSchema = z.object({
   id: idSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../routes/routeSchema';
+import { idSchema, timestampSchema } from '../validation/fieldSchemas';
 import {
   MAX_PROGRESS_PROFILE_LENGTH,
   SESSION_STATUSES,

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../routes/routeSchema';
 import {
   progressProfileSchema,
   sessionSchema,
@@ -7,6 +6,7 @@ import {
 import { decodeTrack, encodeTrack } from '../sessions/trackColumns';
 import { trackColumnsSchema } from '../sessions/trackColumnsSchema';
 import { DISTANCE_UNITS } from '../units/distance';
+import { idSchema, timestampSchema } from '../validation/fieldSchemas';
 import { MalformedMessageError } from './linkErrors';
 import type { WatchMessage } from './messages';
 import { encodeRoute, wireRouteSchema } from './wireRoute';

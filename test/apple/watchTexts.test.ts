@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { watch } from '../src/i18n/en/watch';
+import { watch } from '../../src/i18n/en/watch';
 
 const SWIFT_TEXTS_DIRECTORY = path.join(
   __dirname,
-  '../ios/WatchCore/Sources/WatchCore/Texts',
+  '../../ios/WatchCore/Sources/WatchCore/Texts',
 );
 
 /** watchOS cannot open Settings, hides a refusal of heart rate, and announces pages itself. */
