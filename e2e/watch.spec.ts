@@ -4,7 +4,7 @@ import { openPreview } from './support/openPreview';
 test('the Route picker keeps its scroll position behind Start', async ({
   page,
 }) => {
-  const { watch } = await openPreview(page, { data: 'extreme', watch: 192 });
+  const { watch } = await openPreview(page, { watch: 192 });
   const routeRow = watch.getControl(/ km$/).last();
   await routeRow.evaluate(row => row.scrollIntoView({ block: 'center' }));
   await routeRow.click();

@@ -16,6 +16,8 @@ interface CurvedListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   header: ReactNode;
   footer?: ReactNode;
+  /** A hidden list keeps its scroll position. */
+  isHidden?: boolean;
 }
 
 /** A list whose rows shrink toward the top and bottom, so that they stay inside the circle. */
@@ -25,14 +27,16 @@ export function CurvedList<Item>({
   renderRow,
   header,
   footer,
+  isHidden = false,
 }: CurvedListProps<Item>): ReactElement {
   const face = useFace();
   const styles = useFaceStyles(createStyles);
   const list = useRef<FlatList<number>>(null);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const [headerHeight, setHeaderHeight] = useState(0);
-  const { onScroll, ...rotaryProps } = useRotaryOffset(offset =>
-    list.current?.scrollToOffset({ offset, animated: false }),
+  const { onScroll, ...rotaryProps } = useRotaryOffset(
+    offset => list.current?.scrollToOffset({ offset, animated: false }),
+    !isHidden,
   );
 
   function renderCurvedRow(index: number): ReactElement {
@@ -57,29 +61,36 @@ export function CurvedList<Item>({
     );
   }
 
+  // A flattened wrapper would move the native list to another parent when it is hidden.
   return (
-    <Animated.FlatList
-      ref={list}
-      data={[...items.keys()]}
-      keyExtractor={index => getItemKey(items[index], index)}
-      renderItem={({ index }) => renderCurvedRow(index)}
-      ListHeaderComponent={
-        <View
-          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-          style={styles.header}
-        >
-          {header}
-        </View>
-      }
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      onScroll={Animated.event(
-        [{ nativeEvent: { contentOffset: { y: scrollOffset } } }],
-        { listener: onScroll, useNativeDriver: true },
-      )}
-      showsVerticalScrollIndicator={false}
-      windowSize={5}
-      {...rotaryProps}
-    />
+    <View
+      aria-hidden={isHidden}
+      collapsable={false}
+      style={[styles.list, isHidden && styles.hidden]}
+    >
+      <Animated.FlatList
+        ref={list}
+        data={[...items.keys()]}
+        keyExtractor={index => getItemKey(items[index], index)}
+        renderItem={({ index }) => renderCurvedRow(index)}
+        ListHeaderComponent={
+          <View
+            onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+            style={styles.header}
+          >
+            {header}
+          </View>
+        }
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        onScroll={Animated.event(
+          [{ nativeEvent: { contentOffset: { y: scrollOffset } } }],
+          { listener: onScroll, useNativeDriver: true },
+        )}
+        showsVerticalScrollIndicator={false}
+        windowSize={5}
+        {...rotaryProps}
+      />
+    </View>
   );
 }
 
@@ -89,6 +100,8 @@ function getRowHeight({ scaleTouchSize }: Face): number {
 
 const createStyles = (face: Face) =>
   StyleSheet.create({
+    list: { flex: 1 },
+    hidden: { opacity: 0, pointerEvents: 'none' },
     header: {
       alignItems: 'center',
       gap: face.scaleSize(4),

@@ -12,12 +12,16 @@ interface RotaryScrollProps {
 /** Scrolls a full-face scroll view with the crown. Pass the result to that view. */
 export function useRotaryOffset(
   scrollToOffset: (offset: number) => void,
+  isEnabled = true,
 ): RotaryScrollProps {
   const { diameter } = useFace();
   const offset = useRef(0);
   const maxOffset = useRef(0);
 
   useRotaryScroll(distance => {
+    if (!isEnabled) {
+      return;
+    }
     offset.current = Math.max(
       0,
       Math.min(offset.current + distance, maxOffset.current),

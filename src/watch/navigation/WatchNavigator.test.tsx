@@ -61,3 +61,34 @@ it('explains a database of a newer version', async () => {
     screen.getByText(/A newer version saved your routes/),
   ).toBeOnTheScreen();
 });
+
+describe('after a screen has thrown', () => {
+  async function crashDuringSession() {
+    const { watch, view, host } = await renderWatchSession(createRoute());
+    view.unmount();
+    // React reports each caught error on the console.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(watch.display, 'onRotaryScroll').mockImplementationOnce(() => {
+      throw new Error('The display module is missing');
+    });
+    render(<WatchApp host={host} />);
+    await flushUpdates();
+    consoleError.mockRestore();
+    return watch;
+  }
+
+  it('shows a message', async () => {
+    await crashDuringSession();
+
+    expect(screen.getByText('Something failed')).toBeOnTheScreen();
+  });
+
+  it('returns to the session, which kept recording', async () => {
+    const watch = await crashDuringSession();
+    await moveWatch(watch, [createPosition(0, 0), createPosition(300, 0)]);
+
+    await pressControl('Try again');
+
+    expect(screen.getByLabelText('1:00, 0.30 km, —')).toBeOnTheScreen();
+  });
+});

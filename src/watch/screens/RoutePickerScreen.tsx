@@ -3,10 +3,12 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
 import { LoadingState } from '../../components/common/LoadingState';
 import { listWatchRouteSummaries } from '../../database/watch/watchRouteRepository';
 import { countWaitingSessions } from '../../database/watch/watchSessionRepository';
+import type { WatchRouteSummary } from '../../domain/recording/watchRoute';
 import { CurvedList } from '../components/CurvedList';
 import { Pill } from '../components/Pill';
 import { RouteRow } from '../components/RouteRow';
@@ -16,6 +18,8 @@ import { useFace } from '../hooks/useFace';
 import { useStoredValue } from '../hooks/useStoredValue';
 import { StartScreen } from './StartScreen';
 
+const RELOAD_DELAY_PER_ROUTE_MS = 3;
+
 export function RoutePickerScreen({
   hasJustSaved,
 }: {
@@ -23,7 +27,7 @@ export function RoutePickerScreen({
 }): ReactElement {
   const { t } = useTranslation();
   const { scaleSize } = useFace();
-  const routes = useStoredValue(listWatchRouteSummaries);
+  const routes = useStoredValue(listWatchRouteSummaries, getReloadDelayMs);
   const waitingCount = useStoredValue(countWaitingSessions);
   const [selectedRouteId, setSelectedRouteId] = useState<string | null>(null);
 
@@ -31,15 +35,6 @@ export function RoutePickerScreen({
     return <LoadingState />;
   }
   const selectedRoute = routes.find(route => route.id === selectedRouteId);
-  if (selectedRoute) {
-    return (
-      <StartScreen
-        route={selectedRoute}
-        onBack={() => setSelectedRouteId(null)}
-      />
-    );
-  }
-
   const transferStatus = (waitingCount > 0 || hasJustSaved) && (
     <TransferStatus waitingCount={waitingCount} />
   );
@@ -58,22 +53,41 @@ export function RoutePickerScreen({
     );
   }
   return (
-    <CurvedList
-      items={routes}
-      getItemKey={route => route.id}
-      renderRow={route => (
-        <RouteRow route={route} onPress={() => setSelectedRouteId(route.id)} />
+    <>
+      <CurvedList
+        isHidden={selectedRoute !== undefined}
+        items={routes}
+        getItemKey={route => route.id}
+        renderRow={route => (
+          <RouteRow
+            route={route}
+            onPress={() => setSelectedRouteId(route.id)}
+          />
+        )}
+        header={
+          <>
+            <WatchText variant="title" role="heading">
+              {t('watch.picker.title')}
+            </WatchText>
+            {transferStatus}
+          </>
+        }
+      />
+      {selectedRoute && (
+        <View style={StyleSheet.absoluteFill}>
+          <StartScreen
+            route={selectedRoute}
+            onBack={() => setSelectedRouteId(null)}
+          />
+        </View>
       )}
-      header={
-        <>
-          <WatchText variant="title" role="heading">
-            {t('watch.picker.title')}
-          </WatchText>
-          {transferStatus}
-        </>
-      }
-    />
+    </>
   );
+}
+
+/** A resync commits once for each route, so reloading after each commit would take quadratic time. */
+function getReloadDelayMs(routes: WatchRouteSummary[]): number {
+  return routes.length * RELOAD_DELAY_PER_ROUTE_MS;
 }
 
 function TransferStatus({

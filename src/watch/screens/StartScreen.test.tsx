@@ -62,6 +62,28 @@ it('returns to the picker and stops the receiver on the back action', async () =
   expect(watch.sensors.location.isRunning).toBe(false);
 });
 
+it.each([
+  ['runs', 2, true],
+  ['stops', 3, false],
+])(
+  '%s the receiver after %d minutes with the wrist down',
+  async (_verb, minuteCount, isRunning) => {
+    await openStartScreen();
+    act(() => watch.display.setAmbient(true));
+    watch.clock.advanceTime(minuteCount * 60_000);
+
+    act(() => watch.display.setAmbient(true));
+
+    expect(watch.sensors.location.isRunning).toBe(isRunning);
+  },
+);
+
+it('hides the Route picker from screen readers', async () => {
+  await openStartScreen();
+
+  expect(screen.queryByText('Routes')).not.toBeOnTheScreen();
+});
+
 describe('with location denied', () => {
   beforeEach(async () => {
     watch.permissions.deniedNames.add('location');
