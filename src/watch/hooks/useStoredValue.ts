@@ -6,10 +6,12 @@ import { useWatchRuntime } from './useWatchRuntime';
 
 /**
  * Reads from the database now and after each transaction. Undefined while loading; a failure goes
- * to the error boundary. `readValue` must be declared at module level.
+ * to the error boundary. Transactions within `getReloadDelayMs` of the current value share one
+ * reload. Both functions must be declared at module level.
  */
 export function useStoredValue<Value>(
   readValue: (executor: SqlExecutor) => Promise<Value>,
+  getReloadDelayMs?: (value: Value) => number,
 ): Value | undefined {
   const { database } = useWatchRuntime();
   const { showBoundary } = useErrorBoundary();
@@ -20,12 +22,24 @@ export function useStoredValue<Value>(
     if (!isForeground) {
       return undefined;
     }
+    let reloadDelayMs = 0;
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
     function reloadValue(): void {
-      readValue(database).then(setValue, showBoundary);
+      timeoutId = undefined;
+      readValue(database).then(storedValue => {
+        reloadDelayMs = getReloadDelayMs?.(storedValue) ?? 0;
+        setValue(storedValue);
+      }, showBoundary);
     }
     reloadValue();
-    return database.onCommit(reloadValue);
-  }, [database, isForeground, readValue, showBoundary]);
+    const unsubscribe = database.onCommit(() => {
+      timeoutId ??= setTimeout(reloadValue, reloadDelayMs);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timeoutId);
+    };
+  }, [database, getReloadDelayMs, isForeground, readValue, showBoundary]);
 
   return value;
 }
