@@ -34,6 +34,12 @@ const VERSION_1: Migration = [
     stateJson TEXT NOT NULL
   )`,
 
+  // The splits and progress profiles of that state, rewritten only when they change.
+  `CREATE TABLE timingHistories (
+    sessionId TEXT PRIMARY KEY REFERENCES sessions (id) ON DELETE CASCADE,
+    historiesJson TEXT NOT NULL
+  )`,
+
   `CREATE TABLE trackBlocks (
     id INTEGER PRIMARY KEY,
     sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,

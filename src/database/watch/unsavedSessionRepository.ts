@@ -1,5 +1,12 @@
 import type { HeartRateReading } from '../../domain/recording/heartRate';
 import type { SessionState } from '../../domain/recording/reduceSessionState';
+import {
+  EMPTY_TIMING_HISTORIES,
+  haveSameTimingHistories,
+  replaceTimingHistories,
+  selectTimingHistories,
+  type TimingHistories,
+} from '../../domain/recording/timingHistories';
 import type { WatchRoute } from '../../domain/recording/watchRoute';
 import type { Session } from '../../domain/sessions/types';
 import type { SqlExecutor } from '../../services/SqlConnection';
@@ -25,14 +32,26 @@ export async function insertUnsavedSession(
   });
 }
 
+/** `storedState` is the last committed state, or null when that is unknown. */
 export async function writeSessionState(
   transaction: SqlExecutor,
   state: SessionState,
+  storedState: SessionState | null,
 ): Promise<void> {
+  const stateWithoutHistories = replaceTimingHistories(
+    state,
+    EMPTY_TIMING_HISTORIES,
+  );
   await transaction.executeSql(
     'INSERT OR REPLACE INTO sessionStates (sessionId, stateJson) VALUES (?, ?)',
-    [state.sessionId, JSON.stringify(state)],
+    [state.sessionId, JSON.stringify(stateWithoutHistories)],
   );
+  if (storedState === null || !haveSameTimingHistories(state, storedState)) {
+    await transaction.executeSql(
+      'INSERT OR REPLACE INTO timingHistories (sessionId, historiesJson) VALUES (?, ?)',
+      [state.sessionId, JSON.stringify(selectTimingHistories(state))],
+    );
+  }
 }
 
 export async function appendHeartRateReadings(
@@ -51,13 +70,19 @@ export async function appendHeartRateReadings(
 export async function findUnsavedSession(
   executor: SqlExecutor,
 ): Promise<UnsavedSession | null> {
-  const rows = await executor.executeSql<{ stateJson: string }>(
-    'SELECT stateJson FROM sessionStates',
+  const rows = await executor.executeSql<{
+    stateJson: string;
+    historiesJson: string;
+  }>(
+    'SELECT stateJson, historiesJson FROM sessionStates JOIN timingHistories USING (sessionId)',
   );
   if (rows.length === 0) {
     return null;
   }
-  const state = JSON.parse(rows[0].stateJson) as SessionState;
+  const state = replaceTimingHistories(
+    JSON.parse(rows[0].stateJson) as SessionState,
+    JSON.parse(rows[0].historiesJson) as TimingHistories,
+  );
   return { state, watchRoute: await readRouteCopy(executor, state.sessionId) };
 }
 
@@ -65,10 +90,12 @@ export async function markSessionSaved(
   transaction: SqlExecutor,
   session: Session,
 ): Promise<void> {
-  await transaction.executeSql(
-    'DELETE FROM sessionStates WHERE sessionId = ?',
-    [session.id],
-  );
+  for (const tableName of ['sessionStates', 'timingHistories']) {
+    await transaction.executeSql(
+      `DELETE FROM ${tableName} WHERE sessionId = ?`,
+      [session.id],
+    );
+  }
   await updateRow(transaction, 'sessions', session.id, {
     status: session.status,
     sessionJson: JSON.stringify(session),

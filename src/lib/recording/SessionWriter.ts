@@ -74,7 +74,7 @@ export class SessionWriter {
   }
 
   private async writeBatch(): Promise<void> {
-    const { state, unstoredRoute } = this;
+    const { state, storedState, unstoredRoute } = this;
     const points = this.pendingPoints.slice(0, MAX_BATCH_LENGTH);
     const readings = this.pendingReadings.slice(0, MAX_BATCH_LENGTH);
     this.lastAttemptTimeMs = state.recording.timer.currentTimeMs;
@@ -85,7 +85,7 @@ export class SessionWriter {
       }
       await appendTrackPoints(transaction, state.sessionId, points);
       await appendHeartRateReadings(transaction, state.sessionId, readings);
-      await writeSessionState(transaction, state);
+      await writeSessionState(transaction, state, storedState);
     });
 
     this.unstoredRoute = null;
