@@ -33,13 +33,13 @@ import {
 import { waitForSync } from '../waitForSync';
 import { storeWatchSession } from './storeWatchSession';
 
-export interface RunningPhone extends PhoneRuntime {
+interface RunningPhone extends PhoneRuntime {
   fakes: TestPhone;
   transport: FakeLinkTransport;
   notices: SyncNotice[];
 }
 
-export interface RunningWatch extends WatchRuntime {
+interface RunningWatch extends WatchRuntime {
   fakes: TestWatch;
   transport: FakeLinkTransport;
 }

@@ -5,12 +5,13 @@ import { createMarker, createPosition } from '../../../test/factories/routes';
 import { runAllSteps } from '../../../test/runAllSteps';
 import { computeRouteDistanceM, getPathLine } from '../routes/routePath';
 import type { RouteGeometry } from '../routes/types';
+import type { ElevatedPosition } from '../geometry/types';
 import { convertRouteSource } from './convertRouteSource';
 import { joinSegments } from './joinSegments';
 import { buildRouteDrafts } from './routeNames';
-import type { LinePoint, PointContent } from './types';
+import type { PointContent } from './types';
 
-function convertLine(points: LinePoint[], markers: PointContent[] = []) {
+function convertLine(points: ElevatedPosition[], markers: PointContent[] = []) {
   const lines = joinSegments([{ name: null, points }]);
   return runAllSteps(
     convertRouteSource(

@@ -1,11 +1,11 @@
 import { computeDistanceM, computeLineLengthM } from '../geometry/distance';
+import type { ElevatedPosition } from '../geometry/types';
 import { computeRouteDistanceM } from '../routes/routePath';
 import type { DraftPoint, RouteGeometry } from '../routes/types';
 import type { Steps } from '../steps/steps';
 import { simplifyPath } from './simplifyPath';
 import { countRouteParts, splitRoute } from './splitRoute';
 import type {
-  LinePoint,
   PointContent,
   RouteConversion,
   RouteSource,
@@ -74,10 +74,10 @@ function* convertLine(
 
 /** Finds by bisection the lowest whole tolerance that needs no more routes than the highest does. */
 function* simplifyToFit(
-  line: readonly LinePoint[],
+  line: readonly ElevatedPosition[],
   markerCount: number,
-): Steps<{ points: LinePoint[]; toleranceM: number }> {
-  const countRoutes = (points: LinePoint[]): number =>
+): Steps<{ points: ElevatedPosition[]; toleranceM: number }> {
+  const countRoutes = (points: ElevatedPosition[]): number =>
     countRouteParts(points.length + markerCount);
 
   // A higher tolerance keeps a subset of these points, so `line` itself is processed once.
@@ -111,7 +111,11 @@ function* simplifyToFit(
   return fit;
 }
 
-function buildWaypoint({ lat, lng, elevationM }: LinePoint): PointContent {
+function buildWaypoint({
+  lat,
+  lng,
+  elevationM,
+}: ElevatedPosition): PointContent {
   return { kind: 'waypoint', lat, lng, elevationM, emoji: null, label: null };
 }
 

@@ -1,5 +1,5 @@
 import { MAX_ROUTE_NAME_LENGTH, type RouteDraft } from '../routes/types';
-import { truncateText } from '../text/unicodeText';
+import { countCodePoints, truncateText } from '../text/unicodeText';
 import type { RouteConversion, RouteSource } from './types';
 
 export function suggestRouteName(
@@ -30,6 +30,9 @@ export function buildRouteDrafts(
 
 /** Shortens `name` as far as the length limit requires. */
 export function appendNameSuffix(name: string, suffix: string): string {
-  const stem = truncateText(name.trim(), MAX_ROUTE_NAME_LENGTH - suffix.length);
+  const stem = truncateText(
+    name.trim(),
+    MAX_ROUTE_NAME_LENGTH - countCodePoints(suffix),
+  );
   return stem.trimEnd() + suffix;
 }

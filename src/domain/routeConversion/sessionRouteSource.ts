@@ -1,3 +1,4 @@
+import { isMarker } from '../routes/routePath';
 import { splitTrackSegments } from '../sessions/trackSegments';
 import type { RecordedSession } from '../sessions/types';
 import { joinSegments } from './joinSegments';
@@ -11,7 +12,7 @@ export function buildSessionRouteSource({
   const lines = joinSegments(
     splitTrackSegments(track).map(points => ({ name: null, points })),
   );
-  const markers = route.points.filter(point => point.kind === 'marker');
+  const markers = route.points.filter(isMarker);
   return lines.length > 0
     ? { type: 'lines', name: null, lines, markers }
     : null;

@@ -11,7 +11,7 @@ import {
   projectOnWholePath,
 } from '../guidance/pathProjection';
 import type { PlannedPoint } from '../guidance/types';
-import { isPathPoint } from '../routes/routePath';
+import { isMarker, isPathPoint } from '../routes/routePath';
 import { MAX_ROUTE_POINT_COUNT, type DraftPoint } from '../routes/types';
 import type { Steps } from '../steps/steps';
 
@@ -66,7 +66,7 @@ export function* splitRoute(
         ...points.filter(point => isPathPoint(point) && point !== start.point),
         { ...getBoundaryPoint(path, end), id: createId() },
       ],
-      markers: points.filter(point => !isPathPoint(point)),
+      markers: points.filter(isMarker),
     };
   });
 }

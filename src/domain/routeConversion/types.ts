@@ -1,16 +1,12 @@
-import type { LatLng } from '../geometry/types';
+import type { ElevatedPosition } from '../geometry/types';
 import type { DraftPoint, RouteGeometry } from '../routes/types';
 
 /** A route point that has no id yet. */
 export type PointContent = Omit<DraftPoint, 'id'>;
 
-export interface LinePoint extends LatLng {
-  elevationM: number | null;
-}
-
 export interface LineSegment {
   name: string | null;
-  points: readonly LinePoint[];
+  points: readonly ElevatedPosition[];
 }
 
 /** One or more joined segments, with at least two points. */
@@ -28,7 +24,7 @@ export interface LinesSource {
 }
 
 /** Separate places, each of which becomes a checkpoint. */
-export interface CheckpointsSource {
+interface CheckpointsSource {
   type: 'checkpoints';
   name: string | null;
   points: PointContent[];

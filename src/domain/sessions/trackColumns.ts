@@ -5,7 +5,7 @@ const UNITS_PER_DEGREE = 1e7;
 const DECIMETERS_PER_METER = 10;
 
 /** Consecutive points of one segment. */
-export interface SegmentRun {
+interface SegmentRun {
   segmentIndex: number;
   pointCount: number;
 }

@@ -6,7 +6,7 @@ import type { DraftPoint, Route } from '../routes/types';
 type PointColumns = Record<keyof DraftPoint, unknown[]>;
 
 /** The form of a route on the link, which repeats no key for each point. */
-export interface WireRoute extends Omit<Route, 'points'> {
+interface WireRoute extends Omit<Route, 'points'> {
   points: PointColumns;
 }
 
@@ -26,7 +26,11 @@ const pointColumnsSchema = z
 
 /** Parses a `WireRoute` into a `Route`. `routeSchema` checks the values of the columns. */
 export const wireRouteSchema: z.ZodType<Route> = z
-  .looseObject({ points: pointColumnsSchema.transform(decodePoints) })
+  .looseObject({ points: pointColumnsSchema })
+  .transform((route): unknown => ({
+    ...route,
+    points: decodePoints(route.points),
+  }))
   .pipe(routeSchema);
 
 export function encodeRoute(route: Route): WireRoute {
