@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestPhone } from '../../test/createTestPhone';
 import { createSessionTransfer } from '../../test/factories/messages';
 import { createRoute } from '../../test/factories/routes';
 import { flushUpdates } from '../../test/flushUpdates';
+import { pressControl } from '../../test/pressControl';
 import { renderPhoneApp } from '../../test/renderPhoneApp';
 import { NewerProtocolError } from '../domain/sync/linkErrors';
 
@@ -16,6 +17,32 @@ it('announces a session that arrived before the app was opened', async () => {
 
   expect(screen.getByText('Session received')).toBeOnTheScreen();
   expect(screen.getByText('Saved under “River Run”.')).toBeOnTheScreen();
+});
+
+it('opens a received session on View', async () => {
+  const phone = await createTestPhone({ routes: [route] });
+  await phone.watchLink.receiveMessage(createSessionTransfer(3, route));
+  await renderPhoneApp(phone);
+
+  await pressControl('View');
+
+  expect(
+    screen.getByLabelText('Status Transferred from your watch'),
+  ).toBeOnTheScreen();
+});
+
+it('closes the confirmation of the covered screen on View', async () => {
+  const phone = await createTestPhone({ routes: [route] });
+  await phone.watchLink.receiveMessage(createSessionTransfer(3, route));
+  await renderPhoneApp(phone);
+  await pressControl(/River Run/);
+  await pressControl('Delete route');
+
+  // The dialog hides the toast from screen readers, but not from touches.
+  fireEvent.press(screen.getByText('View', { includeHiddenElements: true }));
+  await flushUpdates();
+
+  expect(screen.queryByText('Delete this route?')).toBeNull();
 });
 
 it('keeps the notice of a restored route when another session follows', async () => {

@@ -64,12 +64,12 @@ it('stores one complete session when the link drops halfway and then the ack is 
 });
 
 it('announces a session once when the watch sends it twice', async () => {
-  const { devices } = await saveSessionAndLoseAck();
+  const { devices, session } = await saveSessionAndLoseAck();
 
   await devices.restoreLink();
 
   expect(devices.phone.notices).toEqual([
-    { type: 'sessionReceived', routeName: 'River Run' },
+    { type: 'sessionReceived', sessionId: session.id, routeName: 'River Run' },
   ]);
 });
 

@@ -2,6 +2,7 @@ export const sync = {
   sessionReceived: {
     message: 'Session received',
     hint: 'Saved under “{{routeName}}”.',
+    view: 'View',
   },
   routeRestored: {
     message: 'Route restored',

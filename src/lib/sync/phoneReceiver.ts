@@ -76,5 +76,9 @@ async function storeSession(
   await queueBestTimeUpdate(transaction, services, session);
   return storedRoute === null
     ? { type: 'routeRestored', routeName: route.name }
-    : { type: 'sessionReceived', routeName: storedRoute.name };
+    : {
+        type: 'sessionReceived',
+        sessionId: session.id,
+        routeName: storedRoute.name,
+      };
 }

@@ -20,7 +20,8 @@ export interface SyncServices extends QueueServices {
 }
 
 export type SyncNotice =
-  | { type: 'sessionReceived' | 'routeRestored'; routeName: string }
+  | { type: 'sessionReceived'; sessionId: string; routeName: string }
+  | { type: 'routeRestored'; routeName: string }
   | { type: 'updateRequired' | 'storageFull' };
 
 export interface RunningSync {
@@ -43,7 +44,7 @@ export interface MessageSender<Body extends MessageBody> {
   ): Promise<void>;
 }
 
-export interface ReceiveResult {
+interface ReceiveResult {
   supersededAt: AckMessage['supersededAt'];
   notice: SyncNotice | null;
 }
