@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import {
   createGpx,
   createGpxTrack,
@@ -42,25 +42,42 @@ test('fits a marker at the top of a route below the live distance', async ({
     .toBeGreaterThan(distancePill.y + distancePill.height);
 });
 
-test('keeps the first line of a file in view when the second is chosen', async ({
-  page,
-}) => {
-  const { phone } = await openPreview(page, { data: 'empty', phone: 360 });
-  const tracks = [3000, 2000, 1000].map(offsetM =>
-    createGpxTrack(
-      [createLinePoints([0, offsetM], [offsetM, offsetM])],
-      'Club run along the river',
-    ),
-  );
-  await phone.pressControl('Import GPX');
-  await phone.pickFile(
-    'Choose a file',
-    createTextFile('runs.gpx', createGpx(tracks.join(''))),
-  );
+test.describe('importing three lines on a phone 360 wide', () => {
+  async function previewImport(page: Page) {
+    const { phone } = await openPreview(page, { data: 'empty', phone: 360 });
+    const tracks = [3000, 2000, 1000].map(offsetM =>
+      createGpxTrack(
+        [createLinePoints([0, offsetM], [offsetM, offsetM])],
+        'Club run along the river',
+      ),
+    );
+    await phone.pressControl('Import GPX');
+    await phone.pickFile(
+      'Choose a file',
+      createTextFile('runs.gpx', createGpx(tracks.join(''))),
+    );
+    return phone;
+  }
 
-  await phone.pressControl(/^2\.00 km/, 'radio');
+  test('keeps the first line in view when the second is chosen', async ({
+    page,
+  }) => {
+    const phone = await previewImport(page);
 
-  await expect(phone.getControl(/^3\.00 km/, 'radio')).toBeInViewport({
-    ratio: 1,
+    await phone.pressControl(/^2\.00 km/, 'radio');
+
+    await expect(phone.getControl(/^3\.00 km/, 'radio')).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
+  test('shows the whole error of a missing name', async ({ page }) => {
+    const phone = await previewImport(page);
+
+    await phone.getControl('Route name', 'textbox').clear();
+
+    await expect(phone.getText('A route needs a name.')).toBeInViewport({
+      ratio: 1,
+    });
   });
 });

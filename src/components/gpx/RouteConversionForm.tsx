@@ -68,13 +68,6 @@ export function RouteConversionForm({
           ) : (
             <ConversionPlaceholderCard />
           )}
-          <TextField
-            label={t('gpx.preview.name')}
-            value={name}
-            maxLength={MAX_ROUTE_NAME_LENGTH}
-            errorMessage={hasName ? null : t('gpx.preview.missingName')}
-            onChangeText={setTypedName}
-          />
           {conversion && (
             <>
               <ConversionNotes
@@ -86,6 +79,15 @@ export function RouteConversionForm({
           )}
         </View>
       </ScrollView>
+      {/* Outside the scroll view, so that the reason for a disabled Save is always visible. */}
+      <TextField
+        label={t('gpx.preview.name')}
+        value={name}
+        maxLength={MAX_ROUTE_NAME_LENGTH}
+        errorMessage={hasName ? null : t('gpx.preview.missingName')}
+        onChangeText={setTypedName}
+        style={styles.nameField}
+      />
       <ScreenFooter>
         <Button
           icon={Check}
@@ -110,5 +112,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  nameField: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
   saveButton: { flex: 1 },
 });
