@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../context/RuntimeContext';
@@ -10,9 +10,11 @@ import { CENTER_ANCHOR, zIndexes } from '../map/mapConstants';
 import { SessionLetter } from './SessionLetter';
 import { SESSION_SYMBOLS } from './sessionSymbols';
 
-const TOP_TRACK_WIDTH = 3;
+const TOP_TRACK_WIDTH = 2.5;
 /** Tracks of one route overlap, so each is wider than the one above it and shows on both sides. */
-const TRACK_WIDTH_STEP = 3.5;
+const TRACK_WIDTH_STEP = 5;
+/** The track colors are equally bright, and blend without a casing between them. */
+const CASING_THICKNESS = 1;
 
 interface ComparedTrackProps {
   index: number;
@@ -30,20 +32,29 @@ export function ComparedTrack({
   mapCursor,
 }: ComparedTrackProps): ReactElement {
   const { Polyline } = useRuntime().mapRenderer;
-  const color = useTheme().colors.trackColors[index];
+  const { colors } = useTheme();
+  const width = TOP_TRACK_WIDTH + coveringTrackCount * TRACK_WIDTH_STEP;
+  const casingZIndex = zIndexes.trackLine + 2 * index;
   const vertices = lines.flat();
   // Each letter is on a different part of its track, so that none covers another.
   const fraction = (index + 0.5) / MAX_COMPARED_SESSION_COUNT;
   return (
     <>
       {lines.map((line, lineIndex) => (
-        <Polyline
-          key={lineIndex}
-          positions={line}
-          color={color}
-          width={TOP_TRACK_WIDTH + coveringTrackCount * TRACK_WIDTH_STEP}
-          zIndex={zIndexes.trackLine + index}
-        />
+        <Fragment key={lineIndex}>
+          <Polyline
+            positions={line}
+            color={colors.routeCasing}
+            width={width + 2 * CASING_THICKNESS}
+            zIndex={casingZIndex}
+          />
+          <Polyline
+            positions={line}
+            color={colors.trackColors[index]}
+            width={width}
+            zIndex={casingZIndex + 1}
+          />
+        </Fragment>
       ))}
       <LetterMarker
         index={index}
