@@ -3,13 +3,13 @@ import {
   insertRoute,
   updateRoute,
 } from '../../database/phone/routeRepository';
+import { routeSchema } from '../../domain/routes/routeSchema';
 import {
   areDraftsEqual,
   buildNextVersion,
   buildRoute,
 } from '../../domain/routes/routeVersions';
 import type { Route, RouteDraft } from '../../domain/routes/types';
-import { findRouteViolation } from '../../domain/routes/validateRoute';
 import type { PhoneRuntime } from '../phoneRuntime';
 import { queueRouteUpdate } from '../sync/phoneQueue';
 
@@ -18,10 +18,10 @@ export async function saveNewRoutes(
   { database, clock, createId }: PhoneRuntime,
   drafts: readonly RouteDraft[],
 ): Promise<Route[]> {
-  drafts.forEach(assertValidDraft);
   const routes = drafts.map(draft =>
     buildRoute(draft, createId(), clock.getEpochMs()),
   );
+  routes.forEach(assertValidRoute);
   await database.runTransaction(async transaction => {
     for (const route of routes) {
       await insertRoute(transaction, route);
@@ -36,7 +36,6 @@ export async function saveRouteChanges(
   routeId: string,
   draft: RouteDraft,
 ): Promise<Route> {
-  assertValidDraft(draft);
   return database.runTransaction(async transaction => {
     const storedRoute = await findRoute(transaction, routeId);
     if (storedRoute === null) {
@@ -46,15 +45,14 @@ export async function saveRouteChanges(
       return storedRoute;
     }
     const route = buildNextVersion(storedRoute, draft, clock.getEpochMs());
+    assertValidRoute(route);
     await updateRoute(transaction, route);
     await queueRouteUpdate(transaction, { clock, createId }, routeId);
     return route;
   });
 }
 
-function assertValidDraft(draft: RouteDraft): void {
-  const violation = findRouteViolation(draft);
-  if (violation !== null) {
-    throw new RangeError(`draft violates the rule ${violation}`);
-  }
+/** The watch and a restore apply the same schema, so they accept every stored route. */
+function assertValidRoute(route: Route): void {
+  routeSchema.parse(route);
 }
