@@ -12,7 +12,7 @@ import { RuntimeProvider } from './src/context/RuntimeContext';
 import { SettingsProvider } from './src/context/SettingsContext';
 import { ThemeProvider } from './src/context/ThemeProvider';
 import { NewerDatabaseError } from './src/database/openDatabase';
-import { useRuntimeStartup } from './src/hooks/useRuntimeStartup';
+import { useRuntimeStartup } from './src/hooks/common/useRuntimeStartup';
 import { i18n } from './src/i18n/i18n';
 import type { PhoneRuntime } from './src/lib/phoneRuntime';
 import { PhoneNavigator } from './src/navigation/PhoneNavigator';

@@ -10,7 +10,7 @@ import type { Comparison } from '../domain/sessions/comparison';
 import {
   useComparedTracksQuery,
   useComparisonQuery,
-} from '../hooks/useSessionQueries';
+} from '../hooks/sessions/useSessionQueries';
 import type { PhoneScreenProps } from '../navigation/types';
 import { createMapCursorStore } from '../stores/mapCursorStore';
 

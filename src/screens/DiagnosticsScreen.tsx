@@ -13,7 +13,7 @@ import { ScreenFooter } from '../components/common/ScreenFooter';
 import { DiagnosticsEntryList } from '../components/settings/DiagnosticsEntryList';
 import { useRuntime } from '../context/RuntimeContext';
 import { useSettingsStore } from '../context/SettingsContext';
-import { useWriteMutation } from '../hooks/useWriteMutation';
+import { useWriteMutation } from '../hooks/common/useWriteMutation';
 import { shareDiagnostics } from '../lib/diagnostics/shareDiagnostics';
 import type { PhoneScreenProps } from '../navigation/types';
 

@@ -4,7 +4,7 @@ import { RouteEditor } from '../components/editor/RouteEditor';
 import { RouteQueryFallback } from '../components/routes/RouteQueryFallback';
 import { RouteDraftProvider } from '../context/RouteDraftContext';
 import { useRuntime } from '../context/RuntimeContext';
-import { useRouteQuery } from '../hooks/useRouteQuery';
+import { useRouteQuery } from '../hooks/routes/useRouteQueries';
 import { formatLocalTime } from '../i18n/dateFormats';
 import { getDeviceLocalTime } from '../lib/getDeviceLocalTime';
 import type { PhoneScreenProps } from '../navigation/types';

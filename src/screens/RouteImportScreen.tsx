@@ -5,7 +5,7 @@ import { GpxFileBox } from '../components/gpx/GpxFileBox';
 import { GpxFilePrompt } from '../components/gpx/GpxFilePrompt';
 import { RouteConversionForm } from '../components/gpx/RouteConversionForm';
 import { getFileNameStem } from '../domain/gpx/gpxFileName';
-import { useGpxFile } from '../hooks/useGpxFile';
+import { useGpxFile } from '../hooks/gpx/useGpxFile';
 import type { PhoneScreenProps } from '../navigation/types';
 
 export function RouteImportScreen({

@@ -14,9 +14,9 @@ import { Screen } from '../components/common/Screen';
 import { RouteFilterBar } from '../components/routes/RouteFilterBar';
 import { RouteIllustration } from '../components/routes/RouteIllustration';
 import { RouteSummaryList } from '../components/routes/RouteSummaryList';
-import { useIncomingDocuments } from '../hooks/useIncomingDocuments';
-import { useRouteList } from '../hooks/useRouteList';
-import { useSyncNotices } from '../hooks/useSyncNotices';
+import { useIncomingDocuments } from '../hooks/gpx/useIncomingDocuments';
+import { useRouteList } from '../hooks/routes/useRouteList';
+import { useSyncNotices } from '../hooks/sync/useSyncNotices';
 import type { PhoneScreenProps } from '../navigation/types';
 
 export function RouteListScreen({

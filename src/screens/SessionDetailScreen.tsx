@@ -11,11 +11,11 @@ import { TrackLine } from '../components/map/TrackLine';
 import { SessionReport } from '../components/sessions/SessionReport';
 import { TrackLegend } from '../components/sessions/TrackLegend';
 import { getPathLine } from '../domain/routes/routePath';
-import { useSessionActions } from '../hooks/useSessionActions';
+import { useSessionActions } from '../hooks/sessions/useSessionActions';
 import {
   useSessionDetailQuery,
   useTrackAnalysisQuery,
-} from '../hooks/useSessionQueries';
+} from '../hooks/sessions/useSessionQueries';
 import type { SessionDetail } from '../lib/sessions/loadSessionDetail';
 import type { PhoneScreenProps } from '../navigation/types';
 import { createMapCursorStore } from '../stores/mapCursorStore';

@@ -5,7 +5,7 @@ import { QueryFallback } from '../components/common/QueryFallback';
 import { Screen } from '../components/common/Screen';
 import { RouteConversionForm } from '../components/gpx/RouteConversionForm';
 import { appendNameSuffix } from '../domain/routeConversion/routeNames';
-import { useSessionRouteSource } from '../hooks/useSessionRouteSource';
+import { useSessionRouteSource } from '../hooks/gpx/useSessionRouteSource';
 import { formatLocalTime } from '../i18n/dateFormats';
 import type { PhoneScreenProps } from '../navigation/types';
 

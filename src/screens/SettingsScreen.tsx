@@ -10,7 +10,7 @@ import { WatchSection } from '../components/settings/WatchSection';
 import { useSettingsStore } from '../context/SettingsContext';
 import { THEME_PREFERENCES } from '../domain/settings/types';
 import { DISTANCE_UNITS } from '../domain/units/distance';
-import { useWriteMutation } from '../hooks/useWriteMutation';
+import { useWriteMutation } from '../hooks/common/useWriteMutation';
 import type { PhoneScreenProps } from '../navigation/types';
 
 export function SettingsScreen({

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import {
   useBackupRestore,
   type RestoreState,
-} from '../../hooks/useBackupRestore';
+} from '../../hooks/backup/useBackupRestore';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { BackupCard } from './BackupCard';

@@ -10,7 +10,7 @@ import { useTheme } from '../../styles/theme';
 import { Statistic, StatisticGrid } from '../common/Statistic';
 import { createHorizontalAxis, createValueAxis } from './chartAxes';
 import { LineChart } from './LineChart';
-import { TitledCard } from './TitledCard';
+import { TitledCard } from '../common/TitledCard';
 
 const MIN_AXIS_SPAN_M = 30;
 

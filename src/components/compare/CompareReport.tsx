@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LatLng } from '../../domain/geometry/types';
 import type { Comparison } from '../../domain/sessions/comparison';
-import { useRouteQuery } from '../../hooks/useRouteQuery';
+import { useRouteQuery } from '../../hooks/routes/useRouteQueries';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { MapCursorStore } from '../../stores/mapCursorStore';
 import { spacing } from '../../styles/metrics';

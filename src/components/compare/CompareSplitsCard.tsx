@@ -6,7 +6,7 @@ import type { ComparedSession } from '../../domain/sessions/comparison';
 import type { ComparedSplit, SplitRow } from '../../domain/sessions/splits';
 import { formatDuration } from '../../domain/units/duration';
 import { getPointTitle } from '../../i18n/pointTitles';
-import { TitledCard } from '../charts/TitledCard';
+import { TitledCard } from '../common/TitledCard';
 import { ExpandableSplitList } from '../sessions/ExpandableSplitList';
 import { CompareRow } from './CompareRow';
 import { CompareColumns, CompareTable } from './CompareTable';

@@ -15,7 +15,7 @@ import { createHorizontalAxis, createTimeGapAxis } from '../charts/chartAxes';
 import type { ChartSeries } from '../charts/chartLayout';
 import { LineChart } from '../charts/LineChart';
 import { SeriesStroke } from '../charts/SeriesStroke';
-import { TitledCard } from '../charts/TitledCard';
+import { TitledCard } from '../common/TitledCard';
 import { AppText } from '../common/AppText';
 import { formatSessionDate } from './formatSessionDate';
 import { SESSION_SYMBOLS } from './sessionSymbols';

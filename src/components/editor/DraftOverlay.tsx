@@ -3,7 +3,7 @@ import { useRouteDraft } from '../../context/RouteDraftContext';
 import type { LatLng } from '../../domain/geometry/types';
 import { movePoint, upsertPoint } from '../../domain/routes/routeEditing';
 import type { DraftPoint, RouteGeometry } from '../../domain/routes/types';
-import { usePointActions } from '../../hooks/usePointActions';
+import { usePointActions } from '../../hooks/editor/usePointActions';
 import { RouteLine } from '../map/RouteLine';
 import { RoutePins } from '../map/RoutePins';
 

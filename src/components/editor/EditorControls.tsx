@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import type { RouteEditorState } from '../../hooks/useRouteEditor';
-import { useRouteSaving } from '../../hooks/useRouteSaving';
+import { useIsKeyboardVisible } from '../../hooks/common/useIsKeyboardVisible';
+import type { RouteEditorState } from '../../hooks/editor/useRouteEditor';
+import { useRouteSaving } from '../../hooks/editor/useRouteSaving';
 import { spacing } from '../../styles/metrics';
 import { DistancePill } from './DistancePill';
 import { EditorNotices } from './EditorNotices';

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LatLng } from '../../domain/geometry/types';
-import type { EditorCamera } from '../../hooks/useEditorCamera';
+import type { EditorCamera } from '../../hooks/editor/useEditorCamera';
 import type { MapLayer } from '../../services/MapRenderer';
 import type { Place } from '../../services/PlaceSearch';
 import { useTheme } from '../../styles/theme';

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { radii } from '../../styles/metrics';
 import { getShadow } from '../../styles/surfaces';
 import type { Theme } from '../../styles/theme';

@@ -7,7 +7,7 @@ import {
   searchEmojis,
   type EmojiGroup,
 } from '../../domain/routes/markerEmojis';
-import { useEmojiCatalog } from '../../hooks/useEmojiCatalog';
+import { useEmojiCatalog } from '../../hooks/editor/useEmojiCatalog';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { Chip } from '../common/Chip';
 import { LoadFailedState } from '../common/LoadFailedState';

@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { usePlaceSearch } from '../../hooks/editor/usePlaceSearch';
 import { CARD_PADDING, radii } from '../../styles/metrics';
 import { getFloatingSurface } from '../../styles/surfaces';
 import type { Theme } from '../../styles/theme';

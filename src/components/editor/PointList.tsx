@@ -6,7 +6,7 @@ import { planPath } from '../../domain/guidance/guidancePlan';
 import { assignPointRoles } from '../../domain/routes/pointRoles';
 import { reorderPoint } from '../../domain/routes/routeEditing';
 import type { RouteGeometry } from '../../domain/routes/types';
-import { usePointActions } from '../../hooks/usePointActions';
+import { usePointActions } from '../../hooks/editor/usePointActions';
 import { radii, SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { getFloatingSurface } from '../../styles/surfaces';
 import type { Theme } from '../../styles/theme';

@@ -3,7 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import type { LatLng } from '../../domain/geometry/types';
-import type { PointEdit, PointSheetState } from '../../hooks/usePointSheet';
+import type {
+  PointEdit,
+  PointSheetState,
+} from '../../hooks/editor/usePointSheet';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
@@ -11,7 +14,10 @@ import { Sheet } from '../common/Sheet';
 import { TextButton } from '../common/TextButton';
 import { EmojiSheet } from './EmojiSheet';
 import { PointFields } from './PointFields';
-import { usePointSubmission, type PointSubmission } from './usePointSubmission';
+import {
+  usePointSubmission,
+  type PointSubmission,
+} from '../../hooks/editor/usePointSubmission';
 
 interface PointSheetProps {
   sheet: PointSheetState;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Route } from '../../domain/routes/types';
-import { useRouteEditor } from '../../hooks/useRouteEditor';
+import { useRouteEditor } from '../../hooks/editor/useRouteEditor';
 import type { MapLayer } from '../../services/MapRenderer';
 import { SheetBackground } from '../common/SheetBackground';
 import { MapLayerSheet } from '../map/MapLayerSheet';

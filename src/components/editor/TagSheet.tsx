@@ -8,7 +8,7 @@ import { useRouteDraft } from '../../context/RouteDraftContext';
 import { suggestTags } from '../../domain/routes/tagSuggestions';
 import { hasTag, normalizeTags } from '../../domain/routes/tags';
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../../domain/routes/types';
-import { useTags } from '../../hooks/useTags';
+import { useTags } from '../../hooks/routes/useTags';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';

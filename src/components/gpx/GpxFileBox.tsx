@@ -5,7 +5,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { GpxFileState } from '../../hooks/useGpxFile';
+import type { GpxFileState } from '../../hooks/gpx/useGpxFile';
 import { MAX_GPX_MEGABYTE_COUNT } from '../../lib/gpx/readGpxFile';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import type { Theme } from '../../styles/theme';

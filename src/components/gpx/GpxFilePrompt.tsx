@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_IMPORTED_MARKER_COUNT } from '../../domain/gpx/gpxRouteSource';
-import type { GpxFileState } from '../../hooks/useGpxFile';
+import type { GpxFileState } from '../../hooks/gpx/useGpxFile';
 import { MAX_GPX_MEGABYTE_COUNT } from '../../lib/gpx/readGpxFile';
 import { Button } from '../common/Button';
 import { MessageState } from '../common/MessageState';

@@ -8,8 +8,8 @@ import {
 } from '../../domain/routeConversion/routeNames';
 import type { RouteSource } from '../../domain/routeConversion/types';
 import { MAX_ROUTE_NAME_LENGTH } from '../../domain/routes/types';
-import { useConvertedRouteSaving } from '../../hooks/useConvertedRouteSaving';
-import { useRouteConversion } from '../../hooks/useRouteConversion';
+import { useConvertedRouteSaving } from '../../hooks/gpx/useConvertedRouteSaving';
+import { useRouteConversion } from '../../hooks/gpx/useRouteConversion';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
 import { ScreenFooter } from '../common/ScreenFooter';

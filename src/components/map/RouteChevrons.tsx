@@ -3,7 +3,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { computeChevrons, type Chevron } from '../../domain/geometry/chevrons';
 import type { LatLng } from '../../domain/geometry/types';
 import { CENTER_ANCHOR, zIndexes } from './mapConstants';
-import { useMarkerImages } from './markerImages';
+import { useMarkerImages } from './useMarkerImages';
 import { useMapViewport } from './useMapViewport';
 
 export function RouteChevrons({

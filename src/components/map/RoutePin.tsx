@@ -10,7 +10,7 @@ import { MIN_TOUCH_SIZE } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { Halo } from './Halo';
 import { CENTER_ANCHOR, zIndexes } from './mapConstants';
-import { useMarkerImages } from './markerImages';
+import { useMarkerImages } from './useMarkerImages';
 import { MARKER_PILL_ANCHOR, MarkerPill } from './MarkerPill';
 import { PointGlyph } from './PointGlyph';
 

@@ -2,7 +2,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { PagedQuery } from '../../hooks/usePagedQuery';
+import type { PagedQuery } from '../../hooks/common/usePagedQuery';
 import { spacing } from '../../styles/metrics';
 import { Card } from '../common/Card';
 import { IconDisc } from '../common/IconDisc';

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { RouteActions } from '../../hooks/useRouteActions';
+import type { RouteActions } from '../../hooks/routes/useRouteActions';
 import type { RouteDetail } from '../../lib/routes/loadRouteDetail';
 import type { ColorName } from '../../styles/colors';
 import { SCREEN_MARGIN } from '../../styles/metrics';

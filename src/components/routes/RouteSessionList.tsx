@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_COMPARED_SESSION_COUNT } from '../../domain/sessions/comparison';
 import { hasSameDayNeighbor } from '../../domain/sessions/sessionTimes';
-import { useSessionList } from '../../hooks/useSessionList';
+import { useSessionList } from '../../hooks/sessions/useSessionList';
 import type { RouteDetail } from '../../lib/routes/loadRouteDetail';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { RouteWatchStatus } from '../../domain/routes/routeSummary';
-import { useWriteMutation } from '../../hooks/useWriteMutation';
+import { useWriteMutation } from '../../hooks/common/useWriteMutation';
 import { sendRouteToWatch } from '../../lib/sync/watchRoutes';
 import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteWatchStatus } from '../../domain/routes/routeSummary';
-import { useLinkStatus } from '../../hooks/useLinkStatus';
+import { useLinkStatus } from '../../hooks/sync/useLinkStatus';
 import { AppText } from '../common/AppText';
 
 /** Says what a route that has not reached the watch is waiting for. */

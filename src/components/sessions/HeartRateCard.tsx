@@ -14,7 +14,7 @@ import { useTheme } from '../../styles/theme';
 import { createHorizontalAxis, createValueAxis } from '../charts/chartAxes';
 import { ChartPlaceholder } from '../charts/ChartPlaceholder';
 import { LineChart } from '../charts/LineChart';
-import { TitledCard } from '../charts/TitledCard';
+import { TitledCard } from '../common/TitledCard';
 import { Statistic, StatisticGrid } from '../common/Statistic';
 
 const MIN_AXIS_SPAN_BPM = 20;

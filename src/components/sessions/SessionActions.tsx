@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SessionActionState } from '../../hooks/useSessionActions';
+import type { SessionActionState } from '../../hooks/sessions/useSessionActions';
 import { spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
 

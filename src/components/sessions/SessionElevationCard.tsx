@@ -5,7 +5,7 @@ import type { ElevationProfile } from '../../domain/charts/elevationProfile';
 import type { MapCursorStore } from '../../stores/mapCursorStore';
 import { ChartPlaceholder } from '../charts/ChartPlaceholder';
 import { ElevationCard } from '../charts/ElevationCard';
-import { TitledCard } from '../charts/TitledCard';
+import { TitledCard } from '../common/TitledCard';
 
 interface SessionElevationCardProps {
   profile: ElevationProfile | null;

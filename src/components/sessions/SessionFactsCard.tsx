@@ -11,7 +11,7 @@ import { formatLocalTime } from '../../i18n/dateFormats';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
 import { spacing } from '../../styles/metrics';
-import { TitledCard } from '../charts/TitledCard';
+import { TitledCard } from '../common/TitledCard';
 import { AppText } from '../common/AppText';
 import { TableRow, TableValue } from './TableRow';
 

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SessionActionState } from '../../hooks/useSessionActions';
+import type { SessionActionState } from '../../hooks/sessions/useSessionActions';
 import type { SessionDetail } from '../../lib/sessions/loadSessionDetail';
 import type { TrackAnalysis } from '../../lib/sessions/loadTrackAnalysis';
 import type { MapCursorStore } from '../../stores/mapCursorStore';

@@ -8,7 +8,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { getPointTitle } from '../../i18n/pointTitles';
 import { useQuantityFormatter } from '../../i18n/useQuantityFormatter';
 import { spacing } from '../../styles/metrics';
-import { TitledCard } from '../charts/TitledCard';
+import { TitledCard } from '../common/TitledCard';
 import { AppText } from '../common/AppText';
 import { ExpandableSplitList } from './ExpandableSplitList';
 import { TableRow, TableValue } from './TableRow';
