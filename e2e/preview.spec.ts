@@ -1,4 +1,6 @@
 import { expect, test } from '@playwright/test';
+import { createGpx, createGpxTrack, createZigzag } from '../test/factories/gpx';
+import { createTextFile } from './support/createTextFile';
 import { openPreview } from './support/openPreview';
 
 /** Several times the interval at which the preview stores its databases. */
@@ -101,4 +103,18 @@ test('the phone fills a phone-sized window', async ({ page }) => {
   const { phone } = await openPreview(page);
 
   expect(await phone.root.boundingBox()).toEqual({ x: 0, y: 0, ...size });
+});
+
+test('reads a picked file that has the name of the previous one', async ({
+  page,
+}) => {
+  const { phone } = await openPreview(page, { data: 'empty' });
+  const gpx = createGpx(createGpxTrack([createZigzag(5, 50)]));
+  await phone.pressControl('Import GPX');
+  await phone.pickFile('Choose a file', createTextFile('race.gpx', ''));
+  await phone.getText('This file is empty').waitFor();
+
+  await phone.pickFile('Choose another file', createTextFile('race.gpx', gpx));
+
+  await expect(phone.getControl('Save route')).toBeVisible();
 });

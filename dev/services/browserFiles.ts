@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import type {
   DocumentSource,
   ExternalDocument,
@@ -29,7 +30,8 @@ export function createBrowserDocumentSource(
   async function addDocument(file: File): Promise<ExternalDocument> {
     const bytes = new Uint8Array(await file.arrayBuffer());
     return {
-      uri: fileSystem.addExternalFile(file.name, bytes),
+      // As on a phone, each document gets a new URI, which the app uses as a query key.
+      uri: fileSystem.addExternalFile(createUuid(), bytes),
       fileName: file.name,
     };
   }
