@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { measureElement } from './DeviceScreen';
 import type { PhoneScreen } from './PhoneScreen';
 
 /** `rowIndex` 0 is the newest session on the open Route detail. */
@@ -38,10 +39,9 @@ export async function dragAlongChart(chart: Locator) {
 /** Uses real touch events, since a mouse drag never scrolls. */
 export async function swipeUpFrom(element: Locator) {
   const page = element.page();
-  const { x, y } = await element.evaluate(node => {
-    const { left, top, width, height } = node.getBoundingClientRect();
-    return { x: left + width / 2, y: top + height / 2 };
-  });
+  const box = await measureElement(element);
+  const x = box.x + box.width / 2;
+  const y = box.y + box.height / 2;
   const client = await page.context().newCDPSession(page);
   await client.send('Input.dispatchTouchEvent', {
     type: 'touchStart',

@@ -1,17 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { createTestPhone } from '../../test/createTestPhone';
 import { openBlankEditor } from '../../test/editorActions';
-import { flushUpdates } from '../../test/flushUpdates';
+import { openIncomingGpx } from '../../test/openIncomingGpx';
 import { pressControl } from '../../test/pressControl';
 import { renderPhoneApp } from '../../test/renderPhoneApp';
 
 async function openDocumentAboveSheet() {
   const phone = await openBlankEditor();
   await pressControl('Map layers');
-  const uri = phone.fileSystem.addExternalFile('race.gpx', '<gpx/>');
-  act(() => phone.documentSource.openDocument({ fileName: 'race.gpx', uri }));
-  await flushUpdates();
+  await openIncomingGpx(phone);
   return phone;
 }
 

@@ -64,16 +64,16 @@ it('lists a restored route in the restored unit', async () => {
 
 it('asks before leaving during a restore', async () => {
   const phone = await chooseBackup();
-  const endRead = jest.fn();
+  const failPendingRead = jest.fn();
   jest.spyOn(phone.fileSystem, 'readBytes').mockReturnValue(
     new Promise((_resolve, reject) => {
-      endRead.mockImplementation(() => reject(new Error('EIO')));
+      failPendingRead.mockImplementation(() => reject(new Error('EIO')));
     }),
   );
   await pressControl('Restore');
 
   await pressControl('Back');
-  endRead();
+  failPendingRead();
   await flushUpdates();
 
   expect(screen.getByText('Stop restoring?')).toBeOnTheScreen();

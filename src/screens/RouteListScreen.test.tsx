@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestPhone } from '../../test/createTestPhone';
+import { typeText } from '../../test/editorActions';
 import { createRoute } from '../../test/factories/routes';
 import { createSession } from '../../test/factories/sessions';
-import { flushUpdates } from '../../test/flushUpdates';
 import { pressControl } from '../../test/pressControl';
 import { renderPhoneApp } from '../../test/renderPhoneApp';
 
@@ -23,11 +23,6 @@ async function renderRouteList() {
   await renderPhoneApp(
     await createTestPhone({ routes: [olderRoute, newerRoute], sessions }),
   );
-}
-
-async function searchRoutes(searchText: string) {
-  fireEvent.changeText(screen.getByLabelText('Search routes'), searchText);
-  await flushUpdates();
 }
 
 const getRouteNames = () =>
@@ -66,14 +61,14 @@ it('filters by tag', async () => {
 it('filters by search text', async () => {
   await renderRouteList();
 
-  await searchRoutes('birch');
+  await typeText('Search routes', 'birch');
 
   expect(getRouteNames()).toEqual(['Birch Path']);
 });
 
 it('returns to all routes from the no-match state', async () => {
   await renderRouteList();
-  await searchRoutes('cedar');
+  await typeText('Search routes', 'cedar');
 
   await pressControl('Show all routes');
 

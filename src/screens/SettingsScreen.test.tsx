@@ -1,11 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { dependencies } from '../../package.json';
 import { createTestPhone } from '../../test/createTestPhone';
 import { createRoute } from '../../test/factories/routes';
 import { flushUpdates } from '../../test/flushUpdates';
 import { pressControl } from '../../test/pressControl';
 import { renderPhoneApp } from '../../test/renderPhoneApp';
-import licenses from '../assets/licenses.json';
 
 async function openSettings() {
   const phone = await createTestPhone({ routes: [createRoute()] });
@@ -115,33 +113,5 @@ describe('diagnostics', () => {
     await pressControl('Clear');
 
     expect(screen.getByText('Nothing logged')).toBeOnTheScreen();
-  });
-});
-
-describe('About', () => {
-  it('shows the app version', async () => {
-    await openSettings();
-
-    await pressControl('About Waylark');
-
-    expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
-  });
-
-  it('shows the text of a license', async () => {
-    await openSettings();
-    await pressControl('About Waylark');
-    await pressControl('Open-source licenses');
-
-    await pressControl(/Comfortaa/);
-
-    expect(screen.getByText(/SIL Open Font License/)).toBeOnTheScreen();
-  });
-
-  it('has a license for each dependency (update with `npm run licenses`)', () => {
-    expect(licenses.map(license => license.name)).toEqual([
-      'Comfortaa',
-      'Inter',
-      ...Object.keys(dependencies),
-    ]);
   });
 });

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { pressSystemBack } from '../../../test/editorActions';
 import { createRoute } from '../../../test/factories/routes';
 import { pressControl } from '../../../test/pressControl';
 import { renderWithMap } from '../../../test/renderWithMap';
@@ -29,12 +30,21 @@ it('hides the content while the map is expanded', async () => {
 it('collapses the map on the system back action', async () => {
   const { phone } = await renderExpandedLayout();
 
-  act(() => phone.backButton.pressBack());
+  pressSystemBack(phone);
 
   expect(screen.getByText('Details')).toBeVisible();
 });
 
-it('leaves the screen only on the second press of Back', async () => {
+it('collapses the map on the first press of Back', async () => {
+  const { onBack } = await renderExpandedLayout();
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Details')).toBeVisible();
+  expect(onBack).not.toHaveBeenCalled();
+});
+
+it('leaves the screen on the second press of Back', async () => {
   const { onBack } = await renderExpandedLayout();
 
   await pressControl('Back');

@@ -1,34 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
-import type { TestPhone } from '../../../test/createTestPhone';
+import { screen } from '@testing-library/react-native';
 import {
   drawShortRoute,
   getRouteSummary,
   openBlankEditor,
 } from '../../../test/editorActions';
-import {
-  createGpx,
-  createGpxTrack,
-  createZigzag,
-} from '../../../test/factories/gpx';
-import { flushUpdates } from '../../../test/flushUpdates';
+import { openIncomingGpx } from '../../../test/openIncomingGpx';
 import { pressControl } from '../../../test/pressControl';
-
-async function openDocument({ documentSource, fileSystem }: TestPhone) {
-  const fileName = 'race.gpx';
-  const uri = fileSystem.addExternalFile(
-    fileName,
-    createGpx(createGpxTrack([createZigzag(5, 50)])),
-  );
-  act(() => documentSource.openDocument({ fileName, uri }));
-  await flushUpdates();
-}
 
 it('closes a confirmation that belongs to the covered screen', async () => {
   const phone = await openBlankEditor();
   drawShortRoute();
   await pressControl('Close editor');
 
-  await openDocument(phone);
+  await openIncomingGpx(phone);
 
   expect(screen.queryByText('Discard this route?')).toBeNull();
 });
@@ -36,7 +20,7 @@ it('closes a confirmation that belongs to the covered screen', async () => {
 it('returns to the covered draft when the imported route is deleted', async () => {
   const phone = await openBlankEditor();
   drawShortRoute();
-  await openDocument(phone);
+  await openIncomingGpx(phone);
   await pressControl('Save route');
 
   await pressControl('Delete route');

@@ -53,12 +53,19 @@ it('searches again after 10 s without a fix', async () => {
   expect(screen.getByText('Finding GPS')).toBeOnTheScreen();
 });
 
-it('returns to the picker and stops the receiver on the back action', async () => {
+it('returns to the picker on the back action', async () => {
   await openStartScreen();
 
   act(() => watch.backButton.pressBack());
 
   expect(screen.getByRole('heading', { name: 'Routes' })).toBeOnTheScreen();
+});
+
+it('stops the receiver on the back action', async () => {
+  await openStartScreen();
+
+  act(() => watch.backButton.pressBack());
+
   expect(watch.sensors.location.isRunning).toBe(false);
 });
 

@@ -97,15 +97,22 @@ it('sends nothing when Discard is confirmed', async () => {
   expect(screen.queryByText(/to send/)).not.toBeOnTheScreen();
 });
 
-it('offers Save again after Storage full', async () => {
-  const { watch } = await recordSession(300);
-  watch.storage.writeError = new Error('database or disk is full');
-  await pressControl('Save');
-  expect(screen.getByText('Storage full')).toBeOnTheScreen();
+describe('when Save fails', () => {
+  beforeEach(async () => {
+    const { watch } = await recordSession(300);
+    watch.storage.writeError = new Error('database or disk is full');
+    await pressControl('Save');
+  });
 
-  await pressControl('OK');
+  it('shows Storage full', () => {
+    expect(screen.getByText('Storage full')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  it('offers Save again', async () => {
+    await pressControl('OK');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
 });
 
 it('shows again after the app was killed', async () => {
