@@ -6,7 +6,8 @@ import { createDevices, type DeviceStorages } from '../services/createDevices';
 import { DatabaseFileStore } from '../services/DatabaseFileStore';
 import { DataSetWriter } from './DataSetWriter';
 import { writeExtremeData } from './writeExtremeData';
-import { writePartialData, writeSampleData } from './writeSampleData';
+import { writePartialData } from './writePartialData';
+import { writeSampleData } from './writeSampleData';
 
 const WRITE_FUNCTIONS = {
   sample: writeSampleData,

@@ -3,7 +3,7 @@ import type { Theme } from '../../src/styles/theme';
 import type { ShapeName } from './basemapData';
 
 /** A shape is stroked when it has a `width`, in points at zoom 16, and filled otherwise. */
-export interface ShapeStyle {
+interface ShapeStyle {
   shapeName: ShapeName;
   color: string;
   width?: number;

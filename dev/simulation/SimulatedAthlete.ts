@@ -22,7 +22,7 @@ const HEART_RATE_LAG_S = 35;
 export type Movement = 'follow' | 'leave' | 'reverse' | 'stand';
 export type Signal = 'location' | 'elevation' | 'heartRate';
 
-/** Wears the watch: moves along the route being recorded, and feeds the clock and the sensors. */
+/** Moves along the route being recorded, and feeds the clock and the sensors. */
 export class SimulatedAthlete {
   movement: Movement = 'follow';
   flatSpeedMps = 3.4;
@@ -52,7 +52,7 @@ export class SimulatedAthlete {
       session?.state.recording.status === this.movingStatus &&
       this.movement !== 'stand';
     const hasMoved =
-      isMoving && this.moveBy(this.computeSpeedMps() * durationS);
+      isMoving && this.advancePosition(this.computeSpeedMps() * durationS);
     const targetBpm = hasMoved ? this.computeEffortBpm() : STANDING_BPM;
     this.bpm += ((targetBpm - this.bpm) * durationS) / HEART_RATE_LAG_S;
     this.watch.clock.advanceTime(durationS * 1000);
@@ -72,7 +72,7 @@ export class SimulatedAthlete {
   }
 
   /** Returns false at the end of the line or of a detour. */
-  private moveBy(stepM: number): boolean {
+  private advancePosition(stepM: number): boolean {
     const { progressM, detourM } = this;
     if (this.movement === 'leave') {
       this.detourM = Math.min(DETOUR_DISTANCE_M, detourM + stepM);
@@ -126,7 +126,11 @@ export class SimulatedAthlete {
 
   private computeSpeedMps(): number {
     const gradeFactor = Math.min(1.15, Math.exp(-2.5 * this.computeGrade()));
-    return this.flatSpeedMps * gradeFactor * (1 + 0.06 * this.computeSurge());
+    return (
+      this.flatSpeedMps *
+      gradeFactor *
+      (1 + 0.06 * this.computeEffortVariation())
+    );
   }
 
   private computeEffortBpm(): number {
@@ -135,14 +139,14 @@ export class SimulatedAthlete {
     return (
       STANDING_BPM +
       15 * this.flatSpeedMps +
-      5 * this.computeSurge() +
+      5 * this.computeEffortVariation() +
       climbBpm +
       fatigueBpm
     );
   }
 
-  /** A slow, irregular variation of effort between -1 and 1. */
-  private computeSurge(): number {
+  /** Slow and irregular, between -1 and 1. */
+  private computeEffortVariation(): number {
     const timeS = this.watch.clock.getMonotonicMs() / 1000;
     return 0.7 * Math.sin(timeS / 53) + 0.3 * Math.sin(timeS / 11);
   }

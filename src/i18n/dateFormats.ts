@@ -13,7 +13,7 @@ const DATE_STYLES = {
   longWeekday: { weekday: 'long', day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 /** Constructing a DateTimeFormat takes milliseconds on Hermes, so each is created once. */
 const formatsByStyle: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};

@@ -20,9 +20,7 @@ import type { PhoneScreenProps } from '../navigation/types';
 export function DiagnosticsScreen({
   navigation,
 }: PhoneScreenProps<'Diagnostics'>): ReactElement {
-  const { t } = useTranslation(undefined, {
-    keyPrefix: 'settings.diagnostics',
-  });
+  const { t } = useTranslation();
   const runtime = useRuntime();
   const requestConfirmation = useRequestConfirmation();
   const isEnabled = useSettingsStore(
@@ -44,20 +42,29 @@ export function DiagnosticsScreen({
 
   function handleClear(): void {
     requestConfirmation({
-      title: t('confirmClear.title'),
-      message: t('confirmClear.message', { count: entries.length }),
-      confirmLabel: t('clear'),
+      title: t('settings.diagnostics.confirmClear.title'),
+      message: t('settings.diagnostics.confirmClear.message', {
+        count: entries.length,
+      }),
+      confirmLabel: t('settings.diagnostics.clear'),
       onConfirm: clearing.mutate,
     });
   }
 
   return (
-    <Screen title={t('title')} onBack={() => navigation.goBack()}>
+    <Screen
+      title={t('settings.diagnostics.title')}
+      onBack={() => navigation.goBack()}
+    >
       {entries.length === 0 ? (
         <MessageState
           icon={ScrollText}
-          title={t('empty.title')}
-          message={t(isEnabled ? 'empty.message' : 'disabled')}
+          title={t('settings.diagnostics.empty.title')}
+          message={t(
+            isEnabled
+              ? 'settings.diagnostics.empty.message'
+              : 'settings.diagnostics.disabled',
+          )}
         />
       ) : (
         <>
@@ -67,21 +74,25 @@ export function DiagnosticsScreen({
               <Banner
                 icon={ShieldCheck}
                 tone="accent"
-                message={t(isEnabled ? 'explanation' : 'disabled')}
+                message={t(
+                  isEnabled
+                    ? 'settings.diagnostics.explanation'
+                    : 'settings.diagnostics.disabled',
+                )}
               />
             }
           />
           <ScreenFooter>
             <Button
               icon={Share}
-              label={t('share')}
+              label={t('settings.diagnostics.share')}
               isBusy={sharing.isPending}
               onPress={sharing.mutate}
               style={styles.shareButton}
             />
             <Button
               variant="destructive"
-              label={t('clear')}
+              label={t('settings.diagnostics.clear')}
               onPress={handleClear}
             />
           </ScreenFooter>

@@ -11,8 +11,8 @@ import { LoadFailedState } from '../components/common/LoadFailedState';
 import { LoadingState } from '../components/common/LoadingState';
 import { MessageState } from '../components/common/MessageState';
 import { Screen } from '../components/common/Screen';
+import { EmptyRouteList } from '../components/routes/EmptyRouteList';
 import { RouteFilterBar } from '../components/routes/RouteFilterBar';
-import { RouteIllustration } from '../components/routes/RouteIllustration';
 import { RouteSummaryList } from '../components/routes/RouteSummaryList';
 import { useIncomingDocuments } from '../hooks/gpx/useIncomingDocuments';
 import { useRouteList } from '../hooks/routes/useRouteList';
@@ -58,22 +58,7 @@ export function RouteListScreen({
         <LoadFailedState onRetry={summaries.reloadPages} />
       )}
       {status === 'empty' && (
-        <MessageState
-          illustration={<RouteIllustration />}
-          title={t('routes.list.empty.title')}
-          message={t('routes.list.empty.message')}
-        >
-          <Button
-            icon={Plus}
-            label={t('routes.list.newRoute')}
-            onPress={handleCreate}
-          />
-          <Button
-            variant="secondary"
-            label={t('routes.list.importGpx')}
-            onPress={handleImport}
-          />
-        </MessageState>
+        <EmptyRouteList onCreate={handleCreate} onImport={handleImport} />
       )}
       {(status === 'ready' || status === 'noMatch') && (
         <RouteFilterBar filter={filter} tags={tags} onChange={updateFilter} />

@@ -6,6 +6,7 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import { findNearestSampleIndex } from '../../domain/charts/chartSamples';
+import { clamp } from '../../domain/geometry/clamp';
 import { spacing } from '../../styles/metrics';
 import { ChartCursor } from './ChartCursor';
 import {
@@ -40,10 +41,10 @@ export function ChartSlider({
 }: ChartSliderProps): ReactElement {
   const [{ id, samples }] = series;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const limitIndex = (index: number): number =>
-    Math.max(0, Math.min(index, samples.length - 1));
+  const clampIndex = (index: number): number =>
+    clamp(index, 0, samples.length - 1);
   // A screen reader's selection can outlast the samples, as when the route is edited.
-  const sampleIndex = limitIndex(selectedIndex ?? 0);
+  const sampleIndex = clampIndex(selectedIndex ?? 0);
 
   function selectSample(index: number | null): void {
     setSelectedIndex(index);
@@ -53,7 +54,7 @@ export function ChartSlider({
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
     const stepSize = Math.ceil(samples.length / SCREEN_READER_STEP_COUNT);
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    selectSample(limitIndex(sampleIndex + direction * stepSize));
+    selectSample(clampIndex(sampleIndex + direction * stepSize));
   }
 
   const gesture = useSliderGesture(

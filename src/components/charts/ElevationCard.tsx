@@ -16,7 +16,7 @@ const MIN_AXIS_SPAN_M = 30;
 
 interface ElevationCardProps {
   profile: ElevationProfile;
-  mapCursor?: MapCursorStore;
+  mapCursor: MapCursorStore;
   note?: string;
 }
 

@@ -16,7 +16,7 @@ interface LineChartProps extends ChartData {
   summary: ReactNode;
   /** The text of the tooltip, which is also what a screen reader announces. */
   describeSample: (sampleIndex: number) => string;
-  mapCursor?: MapCursorStore;
+  mapCursor: MapCursorStore;
 }
 
 export function LineChart({
@@ -36,7 +36,7 @@ export function LineChart({
         : data.series.map(
             ({ id, samples }) => [id, samples[sampleIndex].position] as const,
           );
-    mapCursor?.setState({ positionsBySeriesId: Object.fromEntries(entries) });
+    mapCursor.setState({ positionsBySeriesId: Object.fromEntries(entries) });
   }
 
   return (

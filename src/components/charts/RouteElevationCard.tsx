@@ -8,7 +8,7 @@ import { ElevationCard } from './ElevationCard';
 
 interface RouteElevationCardProps {
   route: RouteGeometry;
-  mapCursor?: MapCursorStore;
+  mapCursor: MapCursorStore;
 }
 
 /** Renders nothing for a route without elevations. */

@@ -17,15 +17,13 @@ const VARIANT_COLORS = {
   /** At most one on a screen. */
   primary: { fill: 'primary', content: 'onPrimary' },
   secondary: { fill: 'inputBackground', content: 'text' },
-  accent: { fill: 'accentSurface', content: 'accentText' },
-  warning: { fill: 'warningSurface', content: 'warningText' },
   inverse: { fill: 'inverseSurface', content: 'inverseText' },
   destructive: { fill: 'inputBackground', content: 'errorText' },
   destructiveText: { fill: null, content: 'errorText' },
   text: { fill: null, content: 'accentText' },
 } satisfies Record<string, { fill: ColorName | null; content: ColorName }>;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
+type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 interface ButtonProps {
   label: string;

@@ -11,7 +11,7 @@ import { PressableSurface } from './PressableSurface';
 /** Up to this scale, a label that wraps below its icon still fits the segment's height. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   icon?: LucideIcon;

@@ -6,7 +6,11 @@ import {
   View,
   type DimensionValue,
 } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { getSheetSurface } from '../../styles/surfaces';
@@ -63,29 +67,11 @@ function SheetPanel({
     outputRange: [panelHeight, 0],
   });
 
-  // Setting `progress` on a closing sheet would stop its exit animation and leave it mounted.
-  const dragGesture = usePanGesture({
-    activeOffsetY: 8,
-    onUpdate: ({ translationY }) => {
-      if (isOpen) {
-        progress.setValue(1 - Math.max(0, translationY) / panelHeight);
-      }
-    },
-    onDeactivate: ({ translationY }) => {
-      if (!isOpen) {
-        return;
-      }
-      // The panel also springs back when `onClose` keeps the sheet open to ask a question.
-      Animated.spring(progress, {
-        toValue: 1,
-        overshootClamping: true,
-        useNativeDriver: true,
-      }).start();
-      if (translationY > DISMISS_DRAG_DISTANCE) {
-        onClose();
-      }
-    },
-  });
+  const dragGesture = useDismissGesture(
+    { isOpen, onClose },
+    progress,
+    panelHeight,
+  );
 
   return (
     <View
@@ -135,6 +121,36 @@ function SheetPanel({
       </KeyboardAvoidingView>
     </View>
   );
+}
+
+function useDismissGesture(
+  { isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>,
+  progress: Animated.Value,
+  panelHeight: number,
+): PanGesture {
+  // Setting `progress` on a closing sheet would stop its exit animation and leave it mounted.
+  return usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) => {
+      if (isOpen) {
+        progress.setValue(1 - Math.max(0, translationY) / panelHeight);
+      }
+    },
+    onDeactivate: ({ translationY }) => {
+      if (!isOpen) {
+        return;
+      }
+      // The panel also springs back when `onClose` keeps the sheet open to ask a question.
+      Animated.spring(progress, {
+        toValue: 1,
+        overshootClamping: true,
+        useNativeDriver: true,
+      }).start();
+      if (translationY > DISMISS_DRAG_DISTANCE) {
+        onClose();
+      }
+    },
+  });
 }
 
 const createStyles = (theme: Theme) =>

@@ -8,7 +8,7 @@ import { SESSION_SYMBOLS } from './sessionSymbols';
 /** A row with a longer value, such as "123456" or "10:59:59", uses smaller type. */
 const MAX_REGULAR_VALUE_LENGTH = 5;
 
-export interface CompareValue {
+interface CompareValue {
   sessionIndex: number;
   text: string;
   isFastest: boolean;

@@ -15,17 +15,17 @@ export function formatSessionDate(
   index: number,
 ): string[] {
   const startTimes = sessions.map(({ session }) => getStartTime(session));
-  const spansDays = startTimes.flatMap((first, firstIndex) =>
+  const pairDayCounts = startTimes.flatMap((first, firstIndex) =>
     startTimes
       .slice(firstIndex + 1)
       .map(second => Math.abs(countCalendarDays(first, second))),
   );
   const startTime = startTimes[index];
   const parts = [formatLocalTime(startTime, 'dayMonth')];
-  if (Math.max(...spansDays) > MAX_YEARLESS_SPAN_DAYS) {
+  if (Math.max(...pairDayCounts) > MAX_YEARLESS_SPAN_DAYS) {
     parts.push(String(getWallClockDate(startTime).getUTCFullYear()));
   }
-  if (spansDays.includes(0)) {
+  if (pairDayCounts.includes(0)) {
     parts.push(formatLocalTime(startTime, 'time'));
   }
   return parts;

@@ -22,7 +22,6 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
-import { Spinner } from '../common/Spinner';
 
 interface EditorToolbarProps {
   isLocating: boolean;
@@ -65,18 +64,15 @@ export function EditorToolbar({
         label={t('map.layers')}
         onPress={onOpenLayers}
       />
-      {isLocating ? (
-        <View style={[styles.control, styles.spinner]}>
-          <Spinner label={t('editor.location.locating')} />
-        </View>
-      ) : (
-        <IconButton
-          isFloating
-          icon={LocateFixed}
-          label={t('editor.location.locate')}
-          onPress={onLocate}
-        />
-      )}
+      <IconButton
+        isFloating
+        icon={LocateFixed}
+        label={t(
+          isLocating ? 'editor.location.locating' : 'editor.location.locate',
+        )}
+        isBusy={isLocating}
+        onPress={onLocate}
+      />
     </View>
   );
 }
@@ -93,7 +89,7 @@ function LoopToggle(): ReactElement {
       aria-label={t('editor.loopLabel')}
       aria-checked={isLoop}
       onPress={() => commitEdit(toggleLoop)}
-      style={[styles.control, styles.loop, isLoop && styles.activeLoop]}
+      style={[styles.loop, isLoop && styles.activeLoop]}
     >
       <Icon icon={Repeat} color={color} size={16} />
       <AppText variant="captionStrong" color={color}>
@@ -111,16 +107,17 @@ const createStyles = (theme: Theme) =>
       paddingHorizontal: SCREEN_MARGIN,
       pointerEvents: 'box-none',
     },
-    control: {
+    loop: {
       ...getFloatingSurface(theme),
       alignItems: 'center',
       borderRadius: radii.pill,
       flexDirection: 'row',
+      gap: 6,
       height: MIN_TOUCH_SIZE,
       justifyContent: 'center',
+      marginRight: 'auto',
+      paddingHorizontal: CARD_PADDING,
     },
-    spinner: { width: MIN_TOUCH_SIZE },
-    loop: { gap: 6, marginRight: 'auto', paddingHorizontal: CARD_PADDING },
     activeLoop: {
       backgroundColor: theme.colors.accentSurface,
       borderColor: theme.colors.accentText,

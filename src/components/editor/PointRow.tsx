@@ -21,7 +21,7 @@ import { POINT_ROW_HEIGHT } from './editorMetrics';
 interface PointRowProps extends ListedPoint {
   index: number;
   isLast: boolean;
-  /** The number of rows by which it makes way for a dragged row. */
+  /** The number of rows by which it is shifted while another row is dragged. */
   shiftCount: number;
   isDragged: boolean;
   onOpen: (pointId: string) => void;

@@ -43,9 +43,9 @@ export function PointSheet({
   const { isNewMarker, cancelForm } = submission;
   const [isCatalogOpen, setIsCatalogOpen] = useState(false);
 
-  function toggleCatalog(shouldOpen: boolean): void {
+  function setCatalogVisibility(isVisible: boolean): void {
     Keyboard.dismiss();
-    setIsCatalogOpen(shouldOpen);
+    setIsCatalogOpen(isVisible);
   }
 
   return (
@@ -62,7 +62,7 @@ export function PointSheet({
             {edit.form.kind === 'marker' && (
               <TextButton
                 label={t('editor.emoji.all')}
-                onPress={() => toggleCatalog(true)}
+                onPress={() => setCatalogVisibility(true)}
               />
             )}
             {!isNewMarker && (
@@ -87,7 +87,7 @@ export function PointSheet({
         isOpen={isCatalogOpen}
         selectedEmoji={edit.form.emoji}
         onSelect={emoji => updateForm({ emoji })}
-        onClose={() => toggleCatalog(false)}
+        onClose={() => setCatalogVisibility(false)}
       />
     </>
   );

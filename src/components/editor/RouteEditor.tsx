@@ -27,18 +27,19 @@ export function RouteEditor({
   const [layer, setLayer] = useState<MapLayer>('standard');
   const [sheetHeight, setSheetHeight] = useState<number | null>(null);
   const isSheetOpen = pointSheet.isOpen || panel === 'pointList';
-  const isInert = pointSheet.isOpen || panel === 'tags' || panel === 'layers';
-  const openPoint = pointSheet.isOpen ? pointSheet.edit?.point : undefined;
+  const isMapCovered =
+    pointSheet.isOpen || panel === 'tags' || panel === 'layers';
+  const editedPoint = pointSheet.isOpen ? pointSheet.edit?.point : undefined;
 
   return (
     <View style={styles.fill}>
-      <SheetBackground isCovered={isInert}>
+      <SheetBackground isCovered={isMapCovered}>
         <EditorMap
           camera={editor.camera}
           layer={layer}
           fitPositions={savedRoute?.points}
           sheetHeight={isSheetOpen ? sheetHeight : null}
-          focusedPosition={openPoint}
+          focusedPosition={editedPoint}
           userPosition={editor.location.position}
           foundPlace={editor.foundPlace}
           onPlacePress={editor.addPlace}
@@ -46,7 +47,7 @@ export function RouteEditor({
         >
           <DraftOverlay
             previewPoint={pointSheet.previewPoint}
-            selectedPointId={openPoint?.id ?? insertion.precedingPointId}
+            selectedPointId={editedPoint?.id ?? insertion.precedingPointId}
             onPointPress={pointSheet.openPoint}
           />
         </EditorMap>

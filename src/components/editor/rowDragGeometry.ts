@@ -17,7 +17,7 @@ export interface RowDrag {
   toIndex: number;
 }
 
-/** -1 for a row that moves up to make way for the dragged row, 1 for one that moves down, else 0. */
+/** -1 for a row that the drag shifts up, 1 for one that it shifts down, else 0. */
 export function getShiftCount(
   { fromIndex, toIndex }: RowDrag,
   index: number,

@@ -13,7 +13,7 @@ const CHECKPOINT_OFFSETS = [
   { left: 136, top: 30 },
 ];
 
-/** The picture of the empty Routes list. */
+/** The picture of the empty Routes list and of the import screen. */
 export function RouteIllustration(): ReactElement {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);

@@ -64,5 +64,6 @@ export function SendToWatchButton({
 }
 
 const styles = StyleSheet.create({
+  // Takes most of the row's free width from the Edit button.
   control: { flexGrow: 10 },
 });

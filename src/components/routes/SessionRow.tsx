@@ -52,7 +52,11 @@ export const SessionRow = memo(
     const { formatDistance, formatHeartRate } = useQuantityFormatter();
     const styles = useThemedStyles(createStyles);
     const { routeDurationS } = session;
-    const date = formatStart(session, getDeviceLocalTime(clock), isDateShared);
+    const date = formatStartDate(
+      session,
+      getDeviceLocalTime(clock),
+      isDateShared,
+    );
     const figures = [
       formatDistance(session.distanceM).text,
       formatHeartRate(session.avgHr).text,
@@ -103,7 +107,7 @@ export const SessionRow = memo(
   },
 );
 
-function formatStart(
+function formatStartDate(
   session: SessionSummary,
   currentTime: LocalTime,
   hasTimeOfDay: boolean,

@@ -9,7 +9,7 @@ import { HeartRateCard } from './HeartRateCard';
 import { ReviewScrollView } from './ReviewScrollView';
 import { SessionActions } from './SessionActions';
 import { SessionElevationCard } from './SessionElevationCard';
-import { SessionFactsCard } from './SessionFactsCard';
+import { SessionDetailsCard } from './SessionDetailsCard';
 import { SessionOverview } from './SessionOverview';
 import { SplitsCard } from './SplitsCard';
 import { TrackStatusBanner } from './TrackStatusBanner';
@@ -55,7 +55,7 @@ export function SessionReport({
         />
       )}
       {splits.length > 0 && <SplitsCard splits={splits} />}
-      <SessionFactsCard session={session} route={route} />
+      <SessionDetailsCard session={session} route={route} />
       <SessionActions actions={actions} canSaveAsRoute={hasTrack} />
     </ReviewScrollView>
   );

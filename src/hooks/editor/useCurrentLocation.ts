@@ -35,7 +35,7 @@ export function useCurrentLocation({
   const [isLocating, setIsLocating] = useState(false);
   const openSettings = () => void runtime.permissions.openSystemSettings();
 
-  async function locateSilently(canPrompt: boolean): Promise<void> {
+  async function findPositionSilently(canPrompt: boolean): Promise<void> {
     const result = await findCurrentPosition(runtime, {
       canPrompt,
       onDenialChange: setIsDenied,
@@ -46,7 +46,7 @@ export function useCurrentLocation({
     }
   }
 
-  async function locateOnRequest(): Promise<void> {
+  async function findRequestedPosition(): Promise<void> {
     setIsLocating(true);
     const result = await findCurrentPosition(runtime, {
       canPrompt: true,
@@ -72,8 +72,10 @@ export function useCurrentLocation({
     }
   }
 
-  const handleOpen = useEffectEvent(() => locateSilently(canPromptOnOpen));
-  const handleReturn = useEffectEvent(() => locateSilently(false));
+  const handleOpen = useEffectEvent(() =>
+    findPositionSilently(canPromptOnOpen),
+  );
+  const handleReturn = useEffectEvent(() => findPositionSilently(false));
 
   useEffect(() => {
     void handleOpen();
@@ -92,7 +94,7 @@ export function useCurrentLocation({
     position,
     isDenied,
     isLocating,
-    requestPosition: () => void locateOnRequest(),
+    requestPosition: () => void findRequestedPosition(),
     openSettings,
   };
 }

@@ -10,7 +10,7 @@ import { EDITOR_TOAST_SCOPE } from './useEditorMessages';
 import { usePointInsertion, type PointInsertion } from './usePointInsertion';
 import { usePointSheet, type PointSheetState } from './usePointSheet';
 
-export type EditorPanel = 'search' | 'layers' | 'tags' | 'pointList';
+type EditorPanel = 'search' | 'layers' | 'tags' | 'pointList';
 
 export interface RouteEditorState {
   camera: EditorCamera;

@@ -54,7 +54,7 @@ export function useRouteSaving(routeId: string | undefined): RouteSaving {
     ),
   );
 
-  // Navigates after the render that lifts the guard above.
+  // Navigates after the render that disables `usePreventRemove`.
   useEffect(() => {
     if (savedRouteId !== undefined) {
       navigation.popTo('RouteDetail', { routeId: savedRouteId });

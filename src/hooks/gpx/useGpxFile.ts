@@ -13,7 +13,7 @@ import {
 import { readGpxFile } from '../../lib/gpx/readGpxFile';
 import type { ExternalDocument } from '../../services/DocumentSource';
 
-export type RefusalReason = GpxErrorReason | TextFileErrorReason | 'unreadable';
+type RefusalReason = GpxErrorReason | TextFileErrorReason | 'unreadable';
 
 export type GpxFileState =
   | { status: 'none' }

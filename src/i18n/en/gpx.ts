@@ -20,7 +20,7 @@ export const gpx = {
       none: {
         title: 'Bring your own route',
         message:
-          'Choose a GPX file from a race organiser, a friend or another planner.',
+          'Choose a GPX file from a race organizer, a friend or another planner.',
       },
       reading: {
         title: 'Reading your route',

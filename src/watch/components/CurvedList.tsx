@@ -31,11 +31,11 @@ export function CurvedList<Item>({
 }: CurvedListProps<Item>): ReactElement {
   const face = useFace();
   const styles = useFaceStyles(createStyles);
-  const list = useRef<FlatList<number>>(null);
+  const listRef = useRef<FlatList<number>>(null);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const [headerHeight, setHeaderHeight] = useState(0);
   const { onScroll, ...rotaryProps } = useRotaryOffset(
-    offset => list.current?.scrollToOffset({ offset, animated: false }),
+    offset => listRef.current?.scrollToOffset({ offset, animated: false }),
     !isHidden,
   );
 
@@ -69,7 +69,7 @@ export function CurvedList<Item>({
       style={[styles.list, isHidden && styles.hidden]}
     >
       <Animated.FlatList
-        ref={list}
+        ref={listRef}
         data={[...items.keys()]}
         keyExtractor={index => getItemKey(items[index], index)}
         renderItem={({ index }) => renderCurvedRow(index)}

@@ -37,7 +37,7 @@ export const RouteMap = memo(function RouteMapView({
   const styles = useFaceStyles(createStyles);
   const scene = buildMapScene(plan, guidance, MAP_SCALES[scaleIndex]);
 
-  function centerAt({ x, y }: FacePoint, size: number): ViewStyle {
+  function getCenteredStyle({ x, y }: FacePoint, size: number): ViewStyle {
     return {
       left: scaleSize(x - size / 2),
       position: 'absolute',
@@ -56,7 +56,10 @@ export const RouteMap = memo(function RouteMapView({
     >
       <MapLines scene={scene} />
       {scene.pins.map(pin => (
-        <View key={pin.point.id} style={centerAt(pin, POINT_BADGE_SIZE)}>
+        <View
+          key={pin.point.id}
+          style={getCenteredStyle(pin, POINT_BADGE_SIZE)}
+        >
           <PointBadge
             point={pin.point}
             role={pin.role}
@@ -66,8 +69,12 @@ export const RouteMap = memo(function RouteMapView({
       ))}
       {scene.athlete && (
         <>
-          <View style={[styles.halo, centerAt(scene.athlete, HALO_SIZE)]} />
-          <View style={[styles.dot, centerAt(scene.athlete, DOT_SIZE)]} />
+          <View
+            style={[styles.halo, getCenteredStyle(scene.athlete, HALO_SIZE)]}
+          />
+          <View
+            style={[styles.dot, getCenteredStyle(scene.athlete, DOT_SIZE)]}
+          />
         </>
       )}
     </PressableSurface>

@@ -10,13 +10,13 @@ export function ScrollingScreen({
   children: ReactNode;
 }): ReactElement {
   const styles = useFaceStyles(createStyles);
-  const scrollView = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const rotaryProps = useRotaryOffset(offset =>
-    scrollView.current?.scrollTo({ y: offset, animated: false }),
+    scrollViewRef.current?.scrollTo({ y: offset, animated: false }),
   );
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       contentContainerStyle={styles.content}
       showsVerticalScrollIndicator={false}
       {...rotaryProps}

@@ -7,6 +7,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { useIsMotionReduced } from '../../components/common/ReducedMotionProvider';
+import { clamp } from '../../domain/geometry/clamp';
 import { useFace, useFaceStyles, type Face } from '../hooks/useFace';
 import { useRotaryScroll } from '../hooks/useRotaryScroll';
 import { PageIndicator } from './PageIndicator';
@@ -31,15 +32,15 @@ export function VerticalPager({
   const { diameter } = useFace();
   const styles = useFaceStyles(createStyles);
   const isMotionReduced = useIsMotionReduced();
-  const scrollView = useRef<ScrollView>(null);
-  const scrolledIndex = useRef(pageIndex);
-  const rotaryDistance = useRef(0);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrolledIndexRef = useRef(pageIndex);
+  const rotaryDistanceRef = useRef(0);
 
   useEffect(() => {
-    const pageDistance = Math.abs(pageIndex - scrolledIndex.current);
+    const pageDistance = Math.abs(pageIndex - scrolledIndexRef.current);
     if (pageDistance > 0) {
-      scrolledIndex.current = pageIndex;
-      scrollView.current?.scrollTo({
+      scrolledIndexRef.current = pageIndex;
+      scrollViewRef.current?.scrollTo({
         y: pageIndex * diameter,
         animated: pageDistance === 1 && !isMotionReduced,
       });
@@ -47,11 +48,11 @@ export function VerticalPager({
   }, [diameter, isMotionReduced, pageIndex]);
 
   useRotaryScroll(distance => {
-    rotaryDistance.current += distance;
-    if (Math.abs(rotaryDistance.current) >= ROTARY_PAGE_DISTANCE) {
-      const nextIndex = pageIndex + Math.sign(rotaryDistance.current);
-      rotaryDistance.current = 0;
-      onPageIndexChange(Math.max(0, Math.min(nextIndex, pages.length - 1)));
+    rotaryDistanceRef.current += distance;
+    if (Math.abs(rotaryDistanceRef.current) >= ROTARY_PAGE_DISTANCE) {
+      const nextIndex = pageIndex + Math.sign(rotaryDistanceRef.current);
+      rotaryDistanceRef.current = 0;
+      onPageIndexChange(clamp(nextIndex, 0, pages.length - 1));
     }
   });
 
@@ -59,7 +60,7 @@ export function VerticalPager({
     const offset = event.nativeEvent.contentOffset.y;
     const nearestIndex = Math.round(offset / diameter);
     if (Math.abs(offset - nearestIndex * diameter) <= ARRIVAL_TOLERANCE) {
-      scrolledIndex.current = nearestIndex;
+      scrolledIndexRef.current = nearestIndex;
       onPageIndexChange(nearestIndex);
     }
   }
@@ -67,10 +68,10 @@ export function VerticalPager({
   return (
     <>
       <ScrollView
-        ref={scrollView}
+        ref={scrollViewRef}
         pagingEnabled
         onContentSizeChange={() =>
-          scrollView.current?.scrollTo({
+          scrollViewRef.current?.scrollTo({
             y: pageIndex * diameter,
             animated: false,
           })

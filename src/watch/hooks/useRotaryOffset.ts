@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { clamp } from '../../domain/geometry/clamp';
 import { useFace } from './useFace';
 import { useRotaryScroll } from './useRotaryScroll';
 
@@ -15,26 +16,27 @@ export function useRotaryOffset(
   isEnabled = true,
 ): RotaryScrollProps {
   const { diameter } = useFace();
-  const offset = useRef(0);
-  const maxOffset = useRef(0);
+  const offsetRef = useRef(0);
+  const maxOffsetRef = useRef(0);
 
   useRotaryScroll(distance => {
     if (!isEnabled) {
       return;
     }
-    offset.current = Math.max(
+    offsetRef.current = clamp(
+      offsetRef.current + distance,
       0,
-      Math.min(offset.current + distance, maxOffset.current),
+      maxOffsetRef.current,
     );
-    scrollToOffset(offset.current);
+    scrollToOffset(offsetRef.current);
   });
 
   return {
     onScroll: event => {
-      offset.current = event.nativeEvent.contentOffset.y;
+      offsetRef.current = event.nativeEvent.contentOffset.y;
     },
     onContentSizeChange: (_width, height) => {
-      maxOffset.current = height - diameter;
+      maxOffsetRef.current = height - diameter;
     },
     scrollEventThrottle: 16,
   };

@@ -16,13 +16,13 @@ export function useSensorAccess(): SensorAccess | null {
   const { permissions } = useWatchRuntime();
   const { showBoundary } = useErrorBoundary();
   const isForeground = useIsForeground();
-  const request = useRef<Promise<void>>(null);
+  const requestRef = useRef<Promise<void>>(null);
   const [access, setAccess] = useState<SensorAccess | null>(null);
 
   useEffect(() => {
     if (isForeground) {
-      request.current ??= requestSensorAccess(permissions);
-      request.current
+      requestRef.current ??= requestSensorAccess(permissions);
+      requestRef.current
         .then(() => checkSensorAccess(permissions))
         .then(setAccess, showBoundary);
     }

@@ -15,7 +15,7 @@ import { TitledCard } from '../common/TitledCard';
 import { AppText } from '../common/AppText';
 import { TableRow, TableValue } from './TableRow';
 
-export function SessionFactsCard({
+export function SessionDetailsCard({
   session,
   route,
 }: SessionWithRoute): ReactElement {
@@ -24,15 +24,15 @@ export function SessionFactsCard({
   const { distanceM, movingDurationS: durationS, routeDurationS } = session;
   return (
     <TitledCard icon={ListChecks} title={t('sessions.detail.details')}>
-      <Fact
+      <DetailRow
         label={t('sessions.statistics.start')}
         value={formatLocalTime(getStartTime(session), 'time')}
       />
-      <Fact
+      <DetailRow
         label={t('sessions.statistics.end')}
         value={formatEndTime(session)}
       />
-      <Fact
+      <DetailRow
         label={t('sessions.statistics.routeTime')}
         value={
           routeDurationS === null
@@ -40,18 +40,18 @@ export function SessionFactsCard({
             : formatDuration(routeDurationS)
         }
       />
-      <Fact
+      <DetailRow
         label={t('sessions.statistics.speed')}
         value={formatSpeed({ distanceM, durationS }).text}
       />
-      <Fact
+      <DetailRow
         label={t('sessions.statistics.pointsReached')}
         value={t('sessions.statistics.reachedOfTotal', {
           reachedCount: session.pointsReached,
           totalCount: route.points.filter(isPathPoint).length,
         })}
       />
-      <Fact
+      <DetailRow
         label={t('sessions.detail.status')}
         value={t(
           session.status === 'transferred'
@@ -63,7 +63,7 @@ export function SessionFactsCard({
   );
 }
 
-function Fact({
+function DetailRow({
   label,
   value,
 }: {
