@@ -9,7 +9,7 @@ if ! command -v swift >/dev/null; then
   exit 1
 fi
 
-swift test --package-path ios/WatchCore -j 2 "$@"
+swift test --package-path ios/WatchCore --disable-swift-testing "$@"
 
 # macOS has bash 3.2, which lacks mapfile.
 swift_files=()
